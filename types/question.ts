@@ -1,0 +1,21 @@
+export type QuestionType = 'single' | 'multiple' | 'truefalse';
+
+/** The fields that an import draft, a stored question and a .tiku entry have in common. */
+export interface QuestionContent {
+  type: QuestionType;
+  stem: string;
+  options: string[];
+  /** Indexes into options, ascending. */
+  correct: number[];
+  explanation: string | null;
+}
+
+export interface Question extends QuestionContent {
+  id: string;
+  bankId: string;
+  /** Sort key within the bank. It has gaps after a delete. */
+  order: number;
+  needsReview: boolean;
+  /** Incremented when options or correct change. */
+  revision: number;
+}
