@@ -1,0 +1,18 @@
+/** Any character except ASCII, composed Vietnamese letters and Han, which NFKC leaves unchanged. */
+const UNSTABLE_CHARACTER = /[^\n -~À-ĩũơưẠ-ỹ、。\u4e00-\u9fff]/;
+const IRREGULAR_WHITESPACE = /\s{2,}|[\t\r\v\f]/g;
+const FINAL_PUNCTUATION = ' \n.,;:!?。、';
+
+/** Returns text in NFKC and lowercase, with each run of whitespace reduced to one space or one newline. */
+export function normalizeText(text: string): string {
+  const composedText = UNSTABLE_CHARACTER.test(text) ? text.normalize('NFKC') : text;
+  return composedText.toLowerCase().replace(IRREGULAR_WHITESPACE, (run) => (run.includes('\n') ? '\n' : ' '));
+}
+
+/** Returns normalizeText(option) without surrounding whitespace and final punctuation. */
+export function normalizeOption(option: string): string {
+  const text = normalizeText(option);
+  let endIndex = text.length;
+  while (endIndex > 0 && FINAL_PUNCTUATION.includes(text[endIndex - 1])) endIndex--;
+  return text.slice(0, endIndex).trimStart();
+}

@@ -1,0 +1,66 @@
+import { OPTION_LETTERS } from '@/constants/question';
+
+import { analyzeExplanation } from './constraints/analyzeExplanation';
+import { citesLetters, isUsedAsTerm, namesOption } from './constraints/citesLetters';
+import { citesAnswerNumber, citesNumbers } from './constraints/citesNumbers';
+import { citesPosition, impliesPosition } from './constraints/citesPosition';
+import { findLetterLists, type LetterList } from './constraints/findLetterLists';
+import { parseSummaryOption } from './constraints/parseSummaryOption';
+import type { QuestionText } from './constraints/questionText';
+
+const LOCKED = 0;
+
+/** Counts the options before the trailing summary options, or returns LOCKED when positions matter. */
+function countOrdinaryOptions(options: string[], listsByOption: LetterList[][]): number {
+  let ordinaryCount = 0;
+  for (let optionIndex = 0; optionIndex < options.length; optionIndex++) {
+    const summary = parseSummaryOption(options[optionIndex]);
+    if (citesPosition(summary?.remainingText ?? options[optionIndex])) return LOCKED;
+    if (summary) {
+      const coversAllOptions = summary.statedCount === null || summary.statedCount === ordinaryCount;
+      if (!coversAllOptions || listsByOption[optionIndex].length > 0) return LOCKED;
+    } else {
+      const followsSummary = ordinaryCount < optionIndex;
+      if (followsSummary) return LOCKED;
+      ordinaryCount++;
+    }
+  }
+  return ordinaryCount;
+}
+
+/** True when the explanation is right under any order once remapExplanation has rewritten its letters. */
+function canRemapExplanation(question: QuestionText, listsByText: LetterList[][]): boolean {
+  const { explanation, options } = question;
+  if (!explanation) return true;
+  if (citesPosition(explanation) || impliesPosition(explanation)) return false;
+  if (citesAnswerNumber(explanation, question)) return false;
+  const references = analyzeExplanation(explanation, options.length);
+  if (references === null) return false;
+  return !references.some((reference) => listsByText.some((lists) => isUsedAsTerm(reference, lists)));
+}
+
+/**
+ * Returns how many leading options of question can be shuffled without changing its meaning. The remaining
+ * options are pinned. 0 means that the question is locked, which includes having one movable option.
+ */
+export function countMovableOptions(question: QuestionText): number {
+  const { type, stem, options } = question;
+  if (type === 'truefalse') return LOCKED;
+  // Options that are only their own labels point into the stem or a picture.
+  if (options.every((option, optionIndex) => option === OPTION_LETTERS[optionIndex])) return LOCKED;
+
+  const stemLists = findLetterLists(stem, options.length);
+  if (namesOption(stemLists) || citesPosition(stem)) return LOCKED;
+
+  const listsByOption = options.map((option) => findLetterLists(option, options.length));
+  const hasCitation = options.some(
+    (option, optionIndex) =>
+      citesLetters(option, listsByOption[optionIndex], stemLists, options.length) ||
+      citesNumbers(option, question),
+  );
+  if (hasCitation) return LOCKED;
+
+  const ordinaryCount = countOrdinaryOptions(options, listsByOption);
+  if (ordinaryCount < 2) return LOCKED;
+  return canRemapExplanation(question, [stemLists, ...listsByOption]) ? ordinaryCount : LOCKED;
+}
