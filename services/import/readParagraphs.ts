@@ -2,6 +2,7 @@ import { MAX_FILE_BYTES } from '@/constants/limits';
 
 import type { Checkpoint } from './checkpoint';
 import { detectFileFormat, type FileFormat } from './detectFileFormat';
+import { readDoc } from './doc/readDoc';
 import { readDocx } from './docx/readDocx';
 import { ImportError, type ImportErrorCode } from './importError';
 import type { Paragraph } from './paragraph';
@@ -35,8 +36,9 @@ export async function readParagraphs(
     throw new ImportError(UNSUPPORTED_FORMAT_CODES[format], `format=${format} has no reader`);
   }
 
+  const readDocument = format === 'zip' ? readDocx : readDoc;
   try {
-    return await readDocx(bytes, checkpoint, onParagraphCount);
+    return await readDocument(bytes, checkpoint, onParagraphCount);
   } catch (error) {
     // The libraries and out-of-range buffer reads report malformed input as plain errors.
     throw error instanceof ImportError ? error : new ImportError('damaged', String(error));

@@ -1,9 +1,10 @@
 import { IMAGE_PLACEHOLDER } from '@/constants/question';
 
 import { ImportError } from '../importError';
-import type { CellPosition, Paragraph } from '../paragraph';
+import type { Paragraph } from '../paragraph';
 import { ParagraphBuilder } from '../text/ParagraphBuilder';
 import { isVisible } from '../text/runFormat';
+import { TableTracker } from '../text/TableTracker';
 import { convertEquation } from './convertEquation';
 import type { ParagraphLabeler } from './parseNumbering';
 import type { ParagraphFormat, Styles } from './parseStyles';
@@ -15,19 +16,16 @@ import { BATCH_END_ELEMENT, CONTINUED_ATTRIBUTE } from './XmlBatcher';
 export class BodyReader {
   private readonly builder = new ParagraphBuilder();
   private readonly runOutput: RunOutput = { builder: this.builder, textBoxes: [] };
-  private readonly styles: Styles;
-  private readonly getNextLabel: ParagraphLabeler;
-  /** The current cell of each open table, innermost first. */
-  private readonly openCells: CellPosition[] = [];
-  private tableCount = 0;
+  private readonly tables = new TableTracker();
   private paragraphFormat: ParagraphFormat;
   private isParagraphMarkVisible = true;
   private hasBatchEnded = false;
   private hasAltChunk = false;
 
-  constructor(styles: Styles, getNextLabel: ParagraphLabeler) {
-    this.styles = styles;
-    this.getNextLabel = getNextLabel;
+  constructor(
+    private readonly styles: Styles,
+    private readonly getNextLabel: ParagraphLabeler,
+  ) {
     this.paragraphFormat = styles.resolveParagraphFormat(undefined);
   }
 
@@ -69,7 +67,7 @@ export class BodyReader {
         // An embedded HTML or RTF file, which Word converts when it opens the document.
         this.hasAltChunk = true;
         this.builder.appendLiteral(IMAGE_PLACEHOLDER, {});
-        return this.builder.endPendingParagraph(this.getCell());
+        return this.builder.endPendingParagraph(this.tables.getCell());
       case BATCH_END_ELEMENT:
         this.hasBatchEnded = true;
         return;
@@ -91,15 +89,7 @@ export class BodyReader {
       case 'p':
         return this.beginParagraph(findChild(element, 'pPr'));
       case 'tbl':
-        this.openCells.unshift({ tableIndex: this.tableCount++, rowIndex: -1, columnIndex: -1 });
-        return;
-      case 'tr':
-        this.openCells[0].rowIndex++;
-        this.openCells[0].columnIndex = -1;
-        return;
-      case 'tc':
-        this.openCells[0].columnIndex++;
-        return;
+        return this.tables.setDepth(this.tables.getDepth() + 1);
       case 'fldSimple':
         this.builder.beginField();
         this.builder.appendFieldCode(element.attributes.instr ?? '');
@@ -112,11 +102,14 @@ export class BodyReader {
       case 'p':
         return this.endParagraph();
       case 'tbl':
-        this.openCells.shift();
-        return;
+        return this.tables.setDepth(this.tables.getDepth() - 1);
+      case 'tr':
+        return this.tables.endRow();
       case 'tc':
-        if (this.isParagraphMarkVisible) return;
-        return this.builder.endParagraph({ label: '', isShaded: false, cell: this.getCell() });
+        if (!this.isParagraphMarkVisible) {
+          this.builder.endParagraph({ label: '', isShaded: false, cell: this.tables.getCell() });
+        }
+        return this.tables.endCell();
       case 'fldSimple':
         return this.builder.endField(this.paragraphFormat.runFormat);
     }
@@ -134,13 +127,9 @@ export class BodyReader {
       this.builder.endParagraph({
         label: this.getNextLabel(this.paragraphFormat),
         isShaded: this.paragraphFormat.isShaded ?? false,
-        cell: this.getCell(),
+        cell: this.tables.getCell(),
       });
     }
     this.runOutput.textBoxes.splice(0).forEach((textBox) => this.readChildren(textBox));
-  }
-
-  private getCell(): CellPosition | null {
-    return this.openCells.length > 0 ? { ...this.openCells[0] } : null;
   }
 }
