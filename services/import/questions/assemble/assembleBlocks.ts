@@ -1,0 +1,162 @@
+import type { Checkpoint } from '../../checkpoint';
+import { visitInBatches } from '../batches';
+import type { ClassifiedLine } from '../classify/classifiedLine';
+import type { Heading } from '../classify/headings';
+import type { QuestionNumber } from '../classify/questionNumbers';
+import { assertQuestionLimit } from '../questionLimit';
+import {
+  addPending,
+  type AnswerKey,
+  type KeyReader,
+  type PendingCounts,
+  readKeyHeading,
+  readKeyLine,
+} from './answerKey';
+import {
+  appendBodyLine,
+  appendField,
+  appendText,
+  type Block,
+  createBlock,
+  isStemEmpty,
+  type Section,
+} from './block';
+import { isFirstKeyEntry, isKeyHeadingAt } from './keyStart';
+import { getNextStructure } from './lookahead';
+import { findStartNumber } from './numberedStart';
+import { isSectionHeading, isSectionTitle } from './sectionStart';
+import { startsUnnumberedItem } from './unnumberedStart';
+
+export interface Outline {
+  blocks: Block[];
+  keys: AnswerKey[];
+}
+
+interface Assembly extends Outline {
+  lines: ClassifiedLine[];
+  section: Section;
+  /** The open block. It is null below a heading and inside a key. */
+  block: Block | null;
+  keyReader: KeyReader | null;
+  lastNumber: QuestionNumber | null;
+  /** The numbers and headings since the last key. */
+  pendingCounts: PendingCounts;
+  /** The blocks outside fill-in and essay sections. */
+  questionCount: number;
+}
+
+function startBlock(state: Assembly, line: ClassifiedLine, number: QuestionNumber | null): void {
+  state.block = createBlock(line, number, state.section);
+  state.blocks.push(state.block);
+  state.keyReader = null;
+  if (state.section.kind !== 'freeText') state.questionCount += 1;
+  assertQuestionLimit(state.questionCount);
+  if (!number) return;
+  state.lastNumber = number;
+  addPending(state.pendingCounts, number.value);
+}
+
+function startSection(state: Assembly, heading: Heading | null): void {
+  state.section = { kind: heading?.sectionKind ?? null };
+  state.block = null;
+  if (!heading) return;
+  addPending(state.pendingCounts, heading.signature);
+  if (state.keyReader) readKeyHeading(state.keyReader, heading);
+}
+
+/** Opens a key unless one is open. heading is the caption on the key's own line. */
+function startKey(state: Assembly, heading: Heading | null): void {
+  if (!state.keyReader) {
+    const key: AnswerKey = { itemCount: state.blocks.length, groups: [] };
+    state.keys.push(key);
+    state.keyReader = {
+      key,
+      pendingCounts: state.pendingCounts,
+      sectionKind: null,
+      entry: null,
+      isAfterNewHeading: false,
+    };
+    state.block = null;
+  }
+  state.pendingCounts = new Map();
+  if (heading) readKeyHeading(state.keyReader, heading);
+  state.keyReader.entry = null;
+  state.keyReader.isAfterNewHeading = false;
+}
+
+function addField(state: Assembly, block: Block, index: number): void {
+  const line = state.lines[index];
+  // `Reason: …` between an assertion and its options belongs to the stem.
+  const isInsideStem =
+    line.kind !== 'answer' &&
+    block.part === 'stem' &&
+    getNextStructure(state.lines, index)?.kind === 'option' &&
+    (line.kind === 'explanation' || (!isStemEmpty(block) && state.lines[index + 1].kind === 'text'));
+  if (isInsideStem) appendBodyLine(block, line);
+  else appendField(block, line);
+}
+
+function addOption(state: Assembly, line: ClassifiedLine): void {
+  const { block } = state;
+  if (!block) {
+    if (line.openingLabel) startBlock(state, line, null);
+    return;
+  }
+  // Options may follow an answer on the stem's line, or the comment on the previous option.
+  const isNextOption = line.labels[0].letterIndex === (block.lastLabel?.letterIndex ?? -1) + 1;
+  if (isNextOption && !block.answerTexts.includes('')) appendBodyLine(block, line);
+  else appendText(block, line);
+}
+
+function addText(state: Assembly, index: number): void {
+  const { lines, block } = state;
+  const line = lines[index];
+  const number = findStartNumber(lines, index, block, state.lastNumber);
+  const isPlain = line.kind !== 'numbered';
+  if (number || (isPlain && startsUnnumberedItem(lines, index, block))) {
+    startBlock(state, line, number);
+  } else if (block && isPlain && isSectionTitle(lines, index, block)) {
+    startSection(state, null);
+  } else if (block) {
+    appendText(block, line);
+    block.nestedNumber =
+      line.numbers.find(({ style }) => style !== 'bare' && style !== 'outline') ?? block.nestedNumber;
+  }
+}
+
+function addLine(state: Assembly, index: number): void {
+  const { lines, block } = state;
+  const line = lines[index];
+  if (state.blocks.length > 0 && isKeyHeadingAt(lines, index, block)) return startKey(state, line.heading);
+  if (line.kind === 'heading' && isSectionHeading(lines, index, block))
+    return startSection(state, line.heading);
+  if (
+    line.kind === 'key' ||
+    (!state.keyReader && state.blocks.length > 0 && isFirstKeyEntry(lines, index, block))
+  ) {
+    startKey(state, line.heading);
+  }
+  if (state.keyReader && readKeyLine(state.keyReader, lines, index)) return;
+
+  if (line.kind === 'option') addOption(state, line);
+  else if (line.kind !== 'answer' && line.kind !== 'explanation' && line.kind !== 'metadata')
+    addText(state, index);
+  else if (block) addField(state, block, index);
+}
+
+/** Groups the lines into one block per item, and collects the answer keys between the blocks. */
+export async function assembleBlocks(lines: ClassifiedLine[], checkpoint: Checkpoint): Promise<Outline> {
+  const state: Assembly = {
+    lines,
+    blocks: [],
+    keys: [],
+    section: { kind: null },
+    block: null,
+    keyReader: null,
+    lastNumber: null,
+    pendingCounts: new Map(),
+    questionCount: 0,
+  };
+  await visitInBatches(lines, checkpoint, (_line, index) => addLine(state, index));
+  return { blocks: state.blocks, keys: state.keys };
+}

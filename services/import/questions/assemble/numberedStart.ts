@@ -1,0 +1,132 @@
+import { MAX_OPTION_COUNT } from '@/constants/limits';
+
+import type { ClassifiedLine } from '../classify/classifiedLine';
+import type { QuestionNumber } from '../classify/questionNumbers';
+import { endsSentence, endsWithSlot, endsWithTruthMark, isQuestionLike } from '../text/sentences';
+import { type Block, getLastBodyLine, isStemEmpty } from './block';
+import { findNextNumber, hasOwnAnswer, hasOwnOptions, measureNumberRun } from './lookahead';
+
+/** The largest step between two tentative numbers of one list. */
+const MAX_NUMBER_GAP = 5;
+
+function isQuestion(lines: ClassifiedLine[], index: number): boolean {
+  return hasOwnOptions(lines, index) || hasOwnAnswer(lines, index) || endsWithSlot(lines[index].folded);
+}
+
+/** Settles `4天空是` and `2.2020年`, whose digits could be text. */
+function isTentativeStart(
+  lines: ClassifiedLine[],
+  index: number,
+  number: QuestionNumber,
+  block: Block | null,
+  previous: QuestionNumber | null,
+): boolean {
+  const step = number.value - (previous?.value ?? 0);
+  const isSameStyle = number.style === previous?.style;
+  if (block?.part === 'stem') {
+    if (step !== 1 || isStemEmpty(block)) return false;
+    const lastText = getLastBodyLine(block).folded;
+    if (endsWithSlot(lastText)) return isSameStyle || !hasOwnOptions(lines, index);
+    return isSameStyle && (endsSentence(lastText) || Boolean(previous?.isTentative));
+  }
+  if (step === 1 && isSameStyle) return true;
+  const isPlausible =
+    step === 1 || number.value === 1 || (isSameStyle && step >= 0 && step <= MAX_NUMBER_GAP);
+  return isPlausible && (isQuestion(lines, index) || (!block && lines[index + 1]?.numbers.length > 0));
+}
+
+/** Settles `3.` below `2.`, when both the question and the list inside it have reached 2. */
+function continuesNestedList(
+  lines: ClassifiedLine[],
+  index: number,
+  number: QuestionNumber,
+  block: Block,
+): boolean {
+  const run = measureNumberRun(lines, index, number);
+  const following = findNextNumber(lines, run.lastIndex);
+  if (block.part !== 'stem' && isQuestion(lines, index)) return false;
+  if (following?.value === number.value) return true;
+  const isLastQuestion = following?.value !== run.lastValue + 1 && following?.value !== 1;
+  return block.part === 'stem' && isLastQuestion && !isQuestionLike(lines[index].folded);
+}
+
+/** Settles a number that is not the expected one: a restart or a gap, or a list inside the item. */
+function startsNestedList(
+  lines: ClassifiedLine[],
+  index: number,
+  number: QuestionNumber,
+  block: Block,
+): boolean {
+  const isSameStyle = number.style === block.number?.style;
+  const isInStem = block.part === 'stem' && !endsWithTruthMark(getLastBodyLine(block).folded);
+  const run = measureNumberRun(lines, index, number);
+  const following = findNextNumber(lines, run.lastIndex);
+  if (isInStem && (block.number?.style === 'word' || isStemEmpty(block))) return true;
+  if (run.length === 1 && isQuestion(lines, index)) {
+    return (
+      isInStem &&
+      !isSameStyle &&
+      (number.style === 'parenthesized' || number.value === 1) &&
+      following?.style !== number.style
+    );
+  }
+  if (endsWithSlot(lines[index].folded) && (isSameStyle || endsWithTruthMark(lines[index].folded)))
+    return false;
+  if (!isSameStyle && block.part !== 'options' && (block.number || isInStem)) return true;
+  if (run.length === 1) return block.part === 'explanation';
+
+  const expectedValue = (block.number?.value ?? 0) + 1;
+  if (following?.value === expectedValue) return true;
+  if (number.value !== 1) return false;
+  if (run.lastValue === expectedValue && block.part !== 'options') return true;
+  if (following?.value === run.lastValue + 1) return false;
+  if (!isInStem) return block.part === 'explanation';
+  return (
+    isQuestion(lines, run.lastIndex) ||
+    (run.length <= MAX_OPTION_COUNT &&
+      !endsWithSlot(getLastBodyLine(block).folded) &&
+      isQuestionLike(getLastBodyLine(block).folded))
+  );
+}
+
+function continuesList(number: QuestionNumber, previous: QuestionNumber | null): boolean {
+  return number.style === previous?.style && number.value === previous.value + 1;
+}
+
+function isStart(
+  lines: ClassifiedLine[],
+  index: number,
+  number: QuestionNumber,
+  block: Block | null,
+  previous: QuestionNumber | null,
+): boolean {
+  if (number.style === 'word') return true;
+  if (block && continuesList(number, block.nestedNumber)) {
+    if (continuesList(number, block.number)) return !continuesNestedList(lines, index, number, block);
+    return block.part !== 'stem' && hasOwnOptions(lines, index);
+  }
+  if (number.isTentative) return isTentativeStart(lines, index, number, block, previous);
+  if (!block) return true;
+  if (block.number && number.value === block.number.value + 1) {
+    // Typists mix `7.` and `8、`, but `(2)` below `1.` is a sub-question.
+    const isSubLevel = number.style === 'parenthesized' || block.number.style === 'word';
+    if (number.style === block.number.style || !isSubLevel) return true;
+  }
+  // `6.` below `(9)` returns to the outer list.
+  if (block.number?.style === 'parenthesized' && number.style !== 'parenthesized' && number.value > 1)
+    return true;
+  return !startsNestedList(lines, index, number, block);
+}
+
+/**
+ * Returns the number with which the line at index starts an item, or null when the line belongs to block.
+ * previous is the number of the last numbered item.
+ */
+export function findStartNumber(
+  lines: ClassifiedLine[],
+  index: number,
+  block: Block | null,
+  previous: QuestionNumber | null,
+): QuestionNumber | null {
+  return lines[index].numbers.find((number) => isStart(lines, index, number, block, previous)) ?? null;
+}

@@ -1,0 +1,88 @@
+import { type Line, sliceLine } from '../lines/line';
+import { createWordPattern } from '../text/words';
+import { IGNORED_LINES } from '../vocabulary';
+import { type ClassifiedLine, createClassifiedLine } from './classifiedLine';
+import { type FieldLabel, findFieldLabels } from './fieldLabels';
+import { isKeyHeading, matchHeading } from './headings';
+import { matchKeyEntries, MIN_CERTAIN_ENTRY_COUNT } from './keyEntries';
+import { findOptionLabels, isMemberAccess, SEPARATION } from './optionLabels';
+import { matchQuestionNumbers } from './questionNumbers';
+
+/** `View Answer`, `--- HẾT ---`, `@@@`, `Page 2 of 9`, `第2页 共9页` */
+const IGNORED_LINE = new RegExp(
+  `^(?:[\\s\\-—=*@#~]{3,}|[\\s\\-—=*]*${createWordPattern(IGNORED_LINES)}[\\s\\-—=*:.!]*|` +
+    `\\s*page \\d+(?: of \\d+)?|\\s*第 ?\\d+ ?页[\\s,/(]*(?:共 ?\\d+ ?页\\)?)?)$`,
+  'i',
+);
+/** The caption of `答案:1.B 2.C` or `一、单选题 1-5 BADCA` */
+const KEY_CAPTION = /^[^\d]{2,30}?(?=\(?\d{1,5}[^\d]{1,6}?[A-Ha-hTY√×对错正\d])/;
+
+function classifyCaptionedKey(line: Line, folded: string): ClassifiedLine | null {
+  const caption = KEY_CAPTION.exec(folded)?.[0];
+  const keyEntries = caption ? matchKeyEntries(folded.slice(caption.length)) : [];
+  if (!caption || keyEntries.length < 2) return null;
+  const title = caption.trim().replace(/[:;]$/, '');
+  const heading = matchHeading(title);
+  if (!heading && !isKeyHeading(title)) return null;
+  const classified = createClassifiedLine(line, folded, 'key');
+  classified.heading = heading;
+  classified.keyEntries = keyEntries;
+  return classified;
+}
+
+/** Classifies text that has no field label. */
+function classifyContent(line: Line, folded: string): ClassifiedLine {
+  const classified = createClassifiedLine(line, folded, 'text');
+  classified.labels = findOptionLabels(folded);
+  const label = classified.labels[0];
+  const startsWithLabel = label?.separation === SEPARATION.lineStart && label.isPunctuated;
+  // `(B) 4. Which …` has its answer before the number.
+  if (!startsWithLabel || label.delimiter === '()') classified.numbers = matchQuestionNumbers(folded);
+  const number = classified.numbers[0];
+  const isNumbered = number !== undefined && !number.isTentative;
+
+  if (startsWithLabel && !(isNumbered && folded.length - number.end > 4)) {
+    if (!isMemberAccess(folded, label)) classified.kind = 'option';
+    classified.numbers = [];
+    return classified;
+  }
+  if (isNumbered) classified.kind = 'numbered';
+  classified.keyEntries = matchKeyEntries(folded);
+  if (classified.keyEntries.length >= MIN_CERTAIN_ENTRY_COUNT) classified.kind = 'key';
+  if (classified.kind !== 'text') return classified;
+
+  if (IGNORED_LINE.test(folded)) return createClassifiedLine(line, folded, 'ignored');
+  classified.isKeyHeading = isKeyHeading(folded);
+  classified.heading = matchHeading(folded);
+  if (classified.heading) classified.kind = 'heading';
+  return classified;
+}
+
+function classifyField(line: Line, folded: string, label: FieldLabel, end: number): ClassifiedLine {
+  const segment = label.start === 0 && end === folded.length ? line : sliceLine(line, label.start, end);
+  const classified = createClassifiedLine(segment, folded.slice(label.start, end).trimEnd(), label.kind);
+  const value = line.text.slice(label.end, end).trim();
+  const isEnclosed =
+    /^[([][^\]]*$/.test(folded.slice(label.start, label.end)) && /[)\]]$/.test(classified.folded);
+  classified.fieldValue = isEnclosed ? value.slice(0, -1) : value;
+  classified.isKeyHeading =
+    label.kind !== 'metadata' && value.length !== 1 && isKeyHeading(classified.folded);
+  return classified;
+}
+
+/** Classifies a line without its neighbours. Each field label inside the line starts a further line. */
+export function classifyLine(line: Line, folded: string): ClassifiedLine[] {
+  const labels = findFieldLabels(folded);
+  const classified = labels.map((label, index) =>
+    classifyField(line, folded, label, labels[index + 1]?.start ?? folded.length),
+  );
+  if (labels.length === 0) {
+    classified.push(classifyContent(line, folded));
+  } else if (labels[0].start > 0) {
+    const content = sliceLine(line, 0, labels[0].start);
+    classified.unshift(classifyContent(content, folded.slice(0, content.text.length)));
+  }
+  const { kind } = classified[0];
+  const key = kind === 'option' || kind === 'numbered' ? null : classifyCaptionedKey(line, folded);
+  return key ? [key] : classified;
+}

@@ -1,0 +1,115 @@
+import { parseAnswerValue } from '../text/answerValue';
+import { hasGapBefore, isCasedLetter, isOneOf, skipSpacesBackward } from '../text/characters';
+import { createWordMap, createWordPattern } from '../text/words';
+import { ANSWER_LABELS, ANSWER_PREFIXES, EXPLANATION_LABELS, METADATA_LABELS } from '../vocabulary';
+
+export type FieldKind = 'answer' | 'explanation' | 'metadata';
+
+/** The label, with its brackets and its colon, occupies folded.slice(start, end). */
+export interface FieldLabel {
+  kind: FieldKind;
+  start: number;
+  end: number;
+}
+
+const FIELD_KINDS = createWordMap<FieldKind>({
+  metadata: METADATA_LABELS,
+  explanation: EXPLANATION_LABELS,
+  answer: ANSWER_LABELS,
+});
+const MAX_WORD_LENGTH = Math.max(...Array.from(FIELD_KINDS.keys(), (word) => word.length));
+/** The end of `Answer:`, `Ans:-`, `[答案]`, `Kunci =` */
+const LABEL_END = /\] ?:?|:(?:-(?!\d))?|=/g;
+/** A label without a colon: `答案B`, `Ans. b`, `Answer - B`, `The answer is: B` */
+const UNPUNCTUATED_ANSWER = new RegExp(
+  `^[\\s=>→⇒✅]*${createWordPattern(ANSWER_LABELS)}( ?${createWordPattern(ANSWER_PREFIXES)} ?:?| ?[.;)\\-–—])?\\s*`,
+  'i',
+);
+/** The start of `B. Venus` or `(b) Venus` */
+const LETTER_WITH_TEXT = /^\(?[A-Ha-h][.)、,。]/;
+/** A label on its own line: `Explanation` */
+const UNPUNCTUATED_EXPLANATION = new RegExp(`^\\s*${createWordPattern(EXPLANATION_LABELS)}$`, 'i');
+/** Text before a label that is only indentation, a bullet or an opening bracket */
+const DECORATION = /^[\s•●*#=>→⇒✅✔([-]*$/;
+/** The options after `Choose the correct answer:` */
+const OPTION_RUN = /^\(?A[.)、].*B[.)、]/i;
+
+/** Returns the longest label word that ends at punctuationStart. */
+function readLabelBefore(folded: string, punctuationStart: number, end: number): FieldLabel | null {
+  let wordEnd = skipSpacesBackward(folded, punctuationStart);
+  if (folded[wordEnd - 1] === '.') wordEnd -= 1;
+  let isInsideWord = isCasedLetter(folded.charAt(wordEnd - MAX_WORD_LENGTH - 1));
+  for (let start = Math.max(0, wordEnd - MAX_WORD_LENGTH); start < wordEnd; start += 1) {
+    const isLetter = isCasedLetter(folded[start]);
+    const kind =
+      isInsideWord && isLetter ? null : FIELD_KINDS.get(folded.slice(start, wordEnd).toLowerCase());
+    isInsideWord = isLetter;
+    if (!kind) continue;
+    const isBracketed = isOneOf(folded.charAt(start - 1), '[(');
+    if (folded[punctuationStart] === ']' && !isBracketed) return null;
+    return { kind, start: isBracketed ? start - 1 : start, end };
+  }
+  return null;
+}
+
+function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | null {
+  const match = UNPUNCTUATED_ANSWER.exec(folded);
+  if (match) {
+    const end = match[0].length;
+    const value = folded.slice(end, valueEnd).trim();
+    const isInsideWord = isCasedLetter(folded.charAt(end - 1)) && isCasedLetter(folded.charAt(end));
+    const hasDelimiter = isOneOf(match[1]?.slice(-1) ?? '', '.:') && folded[end - 1] === ' ';
+    const isAnswer = hasDelimiter || parseAnswerValue(value) !== null || LETTER_WITH_TEXT.test(value);
+    if (isAnswer && !isInsideWord) return { kind: 'answer', start: 0, end };
+  }
+  return UNPUNCTUATED_EXPLANATION.test(folded) ? { kind: 'explanation', start: 0, end: folded.length } : null;
+}
+
+/** Tells a label from the same word in a sentence, such as `Give the reason: …`. */
+function isField(
+  folded: string,
+  label: FieldLabel,
+  value: string,
+  previous: FieldLabel | undefined,
+): boolean {
+  if (folded[label.end - 1] === '=') {
+    return (
+      label.kind === 'answer' &&
+      !value.endsWith(';') &&
+      (parseAnswerValue(value)?.kind ?? 'digits') !== 'digits'
+    );
+  }
+  if (label.start === 0 || folded[label.start] === '[') return true;
+  if (label.kind === 'answer' && parseAnswerValue(value)) return true;
+  if (previous && previous.kind !== 'explanation') return true;
+
+  const isAfterGap = hasGapBefore(folded, label.start);
+  const previousCharacter = folded.charAt(skipSpacesBackward(folded, label.start) - 1);
+  if (label.kind === 'metadata') return isAfterGap;
+  if (label.kind === 'explanation')
+    return !previous && (isAfterGap || isOneOf(previousCharacter, ')。ABCDEFGH√×'));
+  const isAfterSentence = isAfterGap || isOneOf(previousCharacter, '.。?)_');
+  return !previous && isAfterSentence && value !== '' && !OPTION_RUN.test(value);
+}
+
+/** Returns the answer, explanation and metadata labels of a line: `D. Mars  Answer: D  Diff: 1` has two. */
+export function findFieldLabels(folded: string): FieldLabel[] {
+  const candidates: FieldLabel[] = [];
+  LABEL_END.lastIndex = 0;
+  for (let match = LABEL_END.exec(folded); match; match = LABEL_END.exec(folded)) {
+    const label = readLabelBefore(folded, match.index, LABEL_END.lastIndex);
+    if (label) candidates.push(label);
+  }
+
+  if (candidates.length > 0 && DECORATION.test(folded.slice(0, candidates[0].start))) candidates[0].start = 0;
+
+  const labels: FieldLabel[] = [];
+  const firstStart = candidates[0]?.start ?? folded.length;
+  const leadingLabel = firstStart > 0 ? matchUnpunctuatedLabel(folded, firstStart) : null;
+  if (leadingLabel) labels.push(leadingLabel);
+  candidates.forEach((label, index) => {
+    const value = folded.slice(label.end, candidates[index + 1]?.start).trim();
+    if (isField(folded, label, value, labels[labels.length - 1])) labels.push(label);
+  });
+  return labels;
+}

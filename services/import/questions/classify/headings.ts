@@ -1,0 +1,114 @@
+import { isOneOf } from '../text/characters';
+import { endsSentence, endsWithSlot } from '../text/sentences';
+import { createWordMap, createWordPattern, listWords } from '../text/words';
+import * as vocabulary from '../vocabulary';
+
+export type SectionKind = 'single' | 'choice' | 'truefalse' | 'freeText' | 'notes';
+
+export interface Heading {
+  /** null when the heading names no question type. */
+  sectionKind: SectionKind | null;
+  /** Equal for a heading and its repetition inside an answer key. */
+  signature: string;
+  /** True when the line could also be an element of a list inside a stem or an explanation. */
+  isTentative: boolean;
+}
+
+const MAX_HEADING_LENGTH = 200;
+const MAX_KEY_HEADING_LENGTH = 60;
+const TYPE_TABLES = {
+  single: vocabulary.SINGLE_CHOICE_HEADINGS,
+  choice: vocabulary.CHOICE_HEADINGS,
+  truefalse: vocabulary.TRUE_FALSE_HEADINGS,
+  freeText: vocabulary.FREE_TEXT_HEADINGS,
+  notes: vocabulary.NOTE_HEADINGS,
+};
+const SECTION_KINDS = createWordMap<SectionKind>(TYPE_TABLES);
+const AFFIX = createWordPattern(vocabulary.HEADING_AFFIXES);
+const TYPE = `(?:${AFFIX} )?(${createWordPattern(...Object.values(TYPE_TABLES))})(?: ?${AFFIX})?`;
+const CHINESE_NUMERAL = '[一二三四五六七八九十百]{1,4}';
+
+/** The `--- ` of `--- Essay ---` */
+const DECORATION = /^[\s\-—=*#•●■◆★]+/;
+/** `第三章`, `Unit II`, `Part B`, `试卷(二)` */
+const CHAPTER_ORDINAL = new RegExp(
+  `^(?:第 ?(?:${CHINESE_NUMERAL}|\\d{1,3}|[IⅠ-Ⅻ]{1,3}) ?(?:[章节篇套卷讲课]|部分|单元)|` +
+    `${createWordPattern(vocabulary.CHAPTER_WORDS)}(?:[ \\-–#(]{0,3}(?:\\d{1,3}|${CHINESE_NUMERAL})\\)?|` +
+    `[ \\-–]{1,3}(?:[IVX]{1,5}|[A-H]|one|two|three|four|five|six)(?=$|[\\s.:,(\\-–—])))`,
+  'i',
+);
+/** `二、`, `(二)`, `II.` */
+const LIST_ORDINAL = new RegExp(`^(?:\\(?${CHINESE_NUMERAL} ?[、.,:) ]|[IVX]{1,4} ?[.、)/]|[Ⅰ-Ⅻ])`);
+/** `B.` or `5.`, which more often label an option or a question */
+const LABEL_ORDINAL = /^(?:[A-H]|\d{1,2}) ?[.、)]/;
+/** `Essay`, `多选题 (每题2分)`, `True/False: mark each statement` */
+const TYPE_TITLE = new RegExp(`^[\\s.、:\\-–—]*${TYPE}(?:$|\\s*[(:,.。/\\-–—=*\\d共]|\\s[^a-z]|\\s\\s)`, 'i');
+/** A type with a qualifier, which counts only after an ordinal: `算法设计题` */
+const QUALIFIED_TYPE_TITLE = new RegExp(`^[^(,。]{0,8}?${TYPE}(?:$|\\s*[(:,.。/\\d共]|\\s)`, 'i');
+/** A type with at most a note or a translation after it: `选择题(10分)`, `Uraian / Essay` */
+const TYPE_ONLY_TITLE = new RegExp(
+  `^\\s*[\\u4e00-\\u9fff]{0,4}?${TYPE}\\s*(?:[:.。]?$|\\([^)]*\\d[^)]*\\)$|/)`,
+  'i',
+);
+/** `[单选]`, `(多选题, 2分)` */
+const TYPE_TAG = new RegExp(`^\\s*[[(] ?${TYPE}(?:[, ][^()[\\]]{0,12})?[\\])]\\s*`, 'i');
+/** A word in lower case continues a sentence: `Section 5 of the Act` */
+const SENTENCE_CONTINUATION = /^(?:,| [a-z])/;
+
+const KEY_WORDS = listWords(vocabulary.KEY_HEADINGS);
+const KEY_WORD = createWordPattern(vocabulary.KEY_HEADINGS);
+/** The key words that contain no other key word, for a quick first test. */
+const KEY_WORD_STEMS = KEY_WORDS.filter(
+  (word) => !KEY_WORDS.some((other) => other !== word && word.includes(other)),
+);
+/** `Answer key`, `[单选题答案]`, `Paper 2 answers:`, `Answers to chapter 3`, `参考答案(A卷)` */
+const KEY_HEADING = new RegExp(
+  `(?:^|[^a-z])${KEY_WORD}[\\s:\\])\\-—=*]*$|` +
+    `^\\s*${KEY_WORD}\\s*(?:[(\\-–—]|to |for |:? ?${createWordPattern(vocabulary.CHAPTER_WORDS)}|${TYPE})`,
+);
+
+function createTypeHeading(match: RegExpExecArray | null, isTentative: boolean): Heading | null {
+  const sectionKind = match && SECTION_KINDS.get(match[1].toLowerCase());
+  return sectionKind ? { sectionKind, signature: sectionKind, isTentative } : null;
+}
+
+/** Matches a question type in brackets at the start of folded. */
+export function matchTypeTag(folded: string): { sectionKind: SectionKind; length: number } | null {
+  const match = TYPE_TAG.exec(folded);
+  const sectionKind = createTypeHeading(match, false)?.sectionKind;
+  return match && sectionKind ? { sectionKind, length: match[0].length } : null;
+}
+
+function matchOrdinalHeading(title: string, ordinal: string, isTentative: boolean): Heading | null {
+  const rest = title.slice(ordinal.length);
+  const typeHeading = createTypeHeading(
+    QUALIFIED_TYPE_TITLE.exec(rest),
+    isTentative && !TYPE_TITLE.test(rest),
+  );
+  if (typeHeading) return typeHeading;
+  if (endsSentence(title) || SENTENCE_CONTINUATION.test(rest)) return null;
+  return { sectionKind: null, signature: ordinal.toLowerCase().replaceAll(' ', ''), isTentative };
+}
+
+export function matchHeading(folded: string): Heading | null {
+  if (folded.length > MAX_HEADING_LENGTH) return null;
+  const title = folded.replace(DECORATION, '');
+  const label = LABEL_ORDINAL.exec(title);
+  if (label) return createTypeHeading(TYPE_ONLY_TITLE.exec(title.slice(label[0].length)), false);
+  if (endsWithSlot(title) && !LIST_ORDINAL.test(title)) return null;
+
+  const chapter = CHAPTER_ORDINAL.exec(title);
+  const ordinal = chapter ?? LIST_ORDINAL.exec(title);
+  if (ordinal) return matchOrdinalHeading(title, ordinal[0], chapter === null);
+  if (isOneOf(title.charAt(0), '[(')) {
+    const tag = TYPE_TAG.exec(title);
+    return tag?.[0] === title ? createTypeHeading(tag, false) : null;
+  }
+  return createTypeHeading(TYPE_TITLE.exec(title), false);
+}
+
+export function isKeyHeading(folded: string): boolean {
+  if (folded.length > MAX_KEY_HEADING_LENGTH) return false;
+  const lowerCase = folded.toLowerCase();
+  return KEY_WORD_STEMS.some((stem) => lowerCase.includes(stem)) && KEY_HEADING.test(lowerCase);
+}

@@ -1,0 +1,84 @@
+import type { ClassifiedLine } from './classifiedLine';
+import { matchHeading } from './headings';
+import { haveSameStyle, isAtTextBoundary, type OptionLabel, SEPARATION } from './optionLabels';
+
+/** Only the first labels of a line are tried as the start of its options, which bounds the work per line. */
+const MAX_OPENING_CANDIDATES = 30;
+
+export function getLeadingLabel(line: ClassifiedLine | undefined): OptionLabel | null {
+  const label = line?.labels[0];
+  return label?.separation === SEPARATION.lineStart ? label : null;
+}
+
+/** True when labelA is followed by enough of B and C, on its line or at the start of the next. */
+function startsSequence(
+  line: ClassifiedLine,
+  labelA: OptionLabel,
+  nextLine: ClassifiedLine | undefined,
+): boolean {
+  const isAtBoundary = isAtTextBoundary(line.folded, labelA);
+  const isLeading = labelA.separation === SEPARATION.lineStart;
+  if (labelA.separation < SEPARATION.space && !isAtBoundary) return false;
+  if (!labelA.isPunctuated && labelA.separation < SEPARATION.gap) return false;
+  let last = labelA;
+  for (const label of line.labels) {
+    const isNext = label.letterIndex === last.letterIndex + 1 && label.start > last.end;
+    if (isNext && (haveSameStyle(label, labelA) || label.separation === SEPARATION.gap)) last = label;
+  }
+  const nextLabel = getLeadingLabel(nextLine);
+  if (nextLabel?.letterIndex === last.letterIndex + 1) return isLeading || labelA.isPunctuated;
+  if (nextLabel?.letterIndex === 0 && nextLine?.kind === 'option') return false;
+  return last.letterIndex >= (isAtBoundary && (labelA.isPunctuated || isLeading) ? 1 : 2);
+}
+
+/** Sets openingLabel, and promotes a line such as `B蓝` to an option when its neighbours form a sequence. */
+export function markOptions(lines: ClassifiedLine[], index: number): void {
+  const line = lines[index];
+  if (line.labels.length === 0 || line.kind === 'key' || line.kind === 'heading') return;
+  const leadingLabel = getLeadingLabel(line);
+  if (line.kind === 'option') {
+    if (leadingLabel?.letterIndex === 0) line.openingLabel = leadingLabel;
+    return;
+  }
+  line.openingLabel =
+    line.labels
+      .slice(0, MAX_OPENING_CANDIDATES)
+      .find((label) => label.letterIndex === 0 && startsSequence(line, label, lines[index + 1])) ?? null;
+  if (line.kind !== 'text' || !leadingLabel || leadingLabel.end === line.folded.length) return;
+
+  const previous = lines[index - 1];
+  const continuesOptions =
+    (previous?.kind === 'option' || Boolean(previous?.openingLabel)) &&
+    previous.labels.some((label) => label.letterIndex === leadingLabel.letterIndex - 1);
+  if (continuesOptions || line.openingLabel === leadingLabel) line.kind = 'option';
+}
+
+/** Promotes `B. Essay` or `5. 选择题` to a heading when a list of questions starts below it. */
+function markLabelledHeading(lines: ClassifiedLine[], index: number): void {
+  const line = lines[index];
+  const nextNumber = lines[line.nextStructureIndex]?.numbers[0];
+  if (!nextNumber || (line.kind === 'numbered' && nextNumber.value !== 1)) return;
+  const letterIndex = getLeadingLabel(line)?.letterIndex ?? 0;
+  const previous = lines[index - 1];
+  if (
+    previous?.kind === 'option' &&
+    previous.labels.findLast((label) => label.isPunctuated)?.letterIndex === letterIndex - 1
+  )
+    return;
+  line.heading = matchHeading(line.folded);
+  if (!line.heading) return;
+  line.kind = 'heading';
+  line.openingLabel = null;
+  line.numbers = [];
+}
+
+/** Sets nextStructureIndex. Call it for the lines in reverse order. */
+export function linkNextStructure(lines: ClassifiedLine[], index: number): void {
+  const line = lines[index];
+  const next = lines[index + 1];
+  const isNextPlain =
+    next?.kind === 'metadata' ||
+    (next?.kind === 'text' && !next.openingLabel && next.keyEntries.length === 0);
+  line.nextStructureIndex = isNextPlain ? next.nextStructureIndex : index + 1;
+  if (line.kind === 'option' || line.kind === 'numbered') markLabelledHeading(lines, index);
+}

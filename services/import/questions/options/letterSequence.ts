@@ -1,0 +1,119 @@
+import type { ClassifiedLine } from '../classify/classifiedLine';
+import {
+  haveSameStyle,
+  isAtTextBoundary,
+  isMemberAccess,
+  type OptionLabel,
+  SEPARATION,
+} from '../classify/optionLabels';
+import { isCasedLetter, skipSpaces } from '../text/characters';
+
+/** A possible label in the body of an item. */
+export interface Candidate {
+  label: OptionLabel;
+  line: ClassifiedLine;
+  lineIndex: number;
+  /** The index among the item's candidates, which are in print order. */
+  order: number;
+}
+
+export interface LetterSequence {
+  /** In letter order. A letter may be missing. */
+  members: Candidate[];
+  score: number;
+}
+
+/** Most questions have four options, so a fifth label needs better evidence than the first four. */
+export const USUAL_OPTION_COUNT = 4;
+
+const MIN_RANK = 3;
+const SAME_STYLE_BONUS = 3;
+const PUNCTUATION_BONUS = 2;
+
+/** Rates label as a member of the list that starts with first. */
+function rankLabel(label: OptionLabel, first: OptionLabel): number {
+  if (haveSameStyle(label, first))
+    return label.separation + (label.delimiter ? SAME_STYLE_BONUS : PUNCTUATION_BONUS);
+  const isSimilar = label.isPunctuated && label.isUpperCase === first.isUpperCase;
+  return label.separation + (isSimilar ? PUNCTUATION_BONUS : 0);
+}
+
+function findBestCandidate(
+  candidates: Candidate[],
+  members: Candidate[],
+  letterIndex: number,
+): Candidate | null {
+  const first = members[0];
+  const previous = members[members.length - 1];
+  let best: Candidate | null = null;
+  let bestRank = MIN_RANK - 1;
+  for (let order = first.order + 1; order < candidates.length; order += 1) {
+    const { label } = candidates[order];
+    if (label.letterIndex !== letterIndex) continue;
+    // Columns put C before B, and a missing label skips a letter. Both need a clear label.
+    const isInSequence = order > previous.order && letterIndex === previous.label.letterIndex + 1;
+    if (
+      !isInSequence &&
+      !(haveSameStyle(label, first.label) && label.separation >= SEPARATION.space && label.delimiter) &&
+      !(
+        label.isPunctuated &&
+        label.separation >= SEPARATION.gap &&
+        label.isUpperCase === first.label.isUpperCase
+      )
+    )
+      continue;
+    const rank = rankLabel(label, first.label);
+    if (rank > bestRank) {
+      best = candidates[order];
+      bestRank = rank;
+    }
+  }
+  return best;
+}
+
+/** True when the last member is part of the option before it: `D. John E. Smith`, `C. Use a CD. It …` */
+function isLastMemberText(members: Candidate[]): boolean {
+  const { label, line } = members[members.length - 1];
+  const first = members[0].label;
+  const isEmpty = label.end === line.folded.length;
+  if (label.separation >= SEPARATION.gap) {
+    return !haveSameStyle(label, first) && (isEmpty || isMemberAccess(line.folded, label));
+  }
+  if (isEmpty || label.letterIndex !== members[members.length - 2].label.letterIndex + 1) return true;
+  const isWeakest = members.slice(1, -1).every((member) => member.label.separation > label.separation);
+  if (label.separation === SEPARATION.none) {
+    return members.slice(1, -1).every((member) => member.label.separation >= SEPARATION.space);
+  }
+  return isWeakest && members.length > USUAL_OPTION_COUNT;
+}
+
+/** Rejects letters in running text: `Compare (a) mass and (b) weight`, `A is larger than B` */
+function hasEnoughMembers(members: Candidate[]): boolean {
+  const { label, line } = members[0];
+  if (members.length < 2) return false;
+  const isAtBoundary = isAtTextBoundary(line.folded, label);
+  if (label.isPunctuated)
+    return isAtBoundary || members.length > 2 || members[1].lineIndex > members[0].lineIndex;
+  if (label.separation !== SEPARATION.lineStart && members.length < USUAL_OPTION_COUNT) return false;
+  const second = members[1];
+  if (second.label.separation >= SEPARATION.gap || members.length >= USUAL_OPTION_COUNT) return true;
+  const isBeforeWord = isCasedLetter(line.folded.charAt(skipSpaces(line.folded, label.end)));
+  return second.label.separation === SEPARATION.space && (label.delimiter !== '' || !isBeforeWord);
+}
+
+/** Follows the alphabet from first, taking the best candidate for each letter. */
+export function buildLetterSequence(candidates: Candidate[], first: Candidate): LetterSequence | null {
+  const members = [first];
+  for (;;) {
+    const letterIndex = members[members.length - 1].label.letterIndex + 1;
+    const next =
+      findBestCandidate(candidates, members, letterIndex) ??
+      findBestCandidate(candidates, members, letterIndex + 1);
+    if (!next) break;
+    members.push(next);
+  }
+  while (members.length > 1 && isLastMemberText(members)) members.pop();
+  if (!hasEnoughMembers(members)) return null;
+  const score = members.reduce((sum, { label }) => sum + rankLabel(label, first.label), 0);
+  return { members, score: isMemberAccess(first.line.folded, first.label) ? score - 1 : score };
+}

@@ -1,0 +1,59 @@
+import { OPTION_LETTERS } from '@/constants/question';
+
+import type { Item } from '../assemble/buildItem';
+import type { ItemOption } from '../options/splitOptions';
+import { parseAnswerValue } from '../text/answerValue';
+import { foldText } from '../text/foldText';
+import { createWordPattern } from '../text/words';
+import { AND_WORDS, OR_WORDS, REFERENCE_WORDS } from '../vocabulary';
+
+const REFERENCE_WORD = new RegExp(createWordPattern(REFERENCE_WORDS), 'i');
+/** Everything in `Both (1) and (2)` except the digits */
+const REFERENCE_FILLER = new RegExp(
+  `${createWordPattern(REFERENCE_WORDS, AND_WORDS, OR_WORDS)}|[\\s,、&().。]`,
+  'gi',
+);
+/** A statement numbered 1 inside a stem */
+const NUMBERED_STATEMENT = /\n\s*1\s?[.、)]|\(1\)/;
+/** Single letters other than T and F are more often variables than truth values: `A. x  B. y` */
+const VARIABLE = /^[xXsS]$/;
+
+/** Removes the differences of case, width, spacing and final punctuation. */
+export function normalizeText(text: string): string {
+  return foldText(text)
+    .toLowerCase()
+    .replace(/\s/g, '')
+    .replace(/[.。;,]$/, '');
+}
+
+/** Returns the index of the only option that reads text, or -1. */
+export function findOptionByText(options: ItemOption[], text: string): number {
+  const expected = normalizeText(text);
+  const texts = options.map((option) => normalizeText(option.text));
+  const index = texts.indexOf(expected);
+  return expected !== '' && index === texts.lastIndexOf(expected) ? index : -1;
+}
+
+/** For two options that mean true and false, returns each one's index in TRUE_FALSE_OPTIONS. */
+export function getTruthIndexes(options: ItemOption[]): number[] | null {
+  if (options.length !== 2) return null;
+  const indexes = options.flatMap(({ text }) => {
+    const value = parseAnswerValue(foldText(text));
+    return value?.kind === 'truth' && !VARIABLE.test(text) ? value.indexes : [];
+  });
+  return indexes.length === 2 && indexes[0] !== indexes[1] ? indexes : null;
+}
+
+/** Returns the texts of the options. Digit labels become letters, so `Both 1 and 2` becomes `Both A and B`. */
+export function getOptionTexts({ options, labelKind, stem }: Item): string[] {
+  const texts = options.map((option) => option.text);
+  if (labelKind !== 'digit' || NUMBERED_STATEMENT.test(foldText(stem))) return texts;
+  return texts.map((text, optionIndex) => {
+    const digits = foldText(text).replace(REFERENCE_FILLER, '').split('');
+    const refersToEarlierOptions =
+      digits.length > 1 && digits.every((digit) => digit >= '1' && Number(digit) <= optionIndex);
+    const areOthersNumeric = texts.slice(0, 2).some((other) => /\d/.test(other));
+    if (!refersToEarlierOptions || (areOthersNumeric && !REFERENCE_WORD.test(text))) return text;
+    return foldText(text).replace(/\d/g, (digit) => OPTION_LETTERS[Number(digit) - 1]);
+  });
+}

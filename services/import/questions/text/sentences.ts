@@ -1,0 +1,58 @@
+import { parseAnswerValue } from './answerValue';
+import { isIdeograph, isOneOf } from './characters';
+
+// These functions take the folded text of one line, without trailing spaces.
+
+const TAIL_LENGTH = 30;
+const MAX_TITLE_WIDTH = 70;
+const MIN_WRAPPED_WIDTH = 56;
+/** `( )` or `(√)。` at the end of a line. `run()` is code. */
+const FINAL_PARENTHESES = /(?:^|[^a-z]|[a-z](?![([][)\]]))[([]([^()[\]]*)[)\]][\s.。]*$/;
+/** `( )`, `____` or `……` inside a stem */
+const BLANK = /\(\s{1,20}\)|___|……|\.{4}/;
+
+function getFinalParenthesesContent(folded: string): string | null {
+  if (!isOneOf(folded.slice(-1), ')].。')) return null;
+  return FINAL_PARENTHESES.exec(folded.slice(-TAIL_LENGTH))?.[1].trim() ?? null;
+}
+
+/** An ideograph is two columns wide. Counting stops above MAX_TITLE_WIDTH. */
+function measureWidth(folded: string): number {
+  let width = 0;
+  for (let index = 0; index < folded.length && width <= MAX_TITLE_WIDTH; index += 1) {
+    width += isIdeograph(folded[index]) ? 2 : 1;
+  }
+  return width;
+}
+
+/** `Ice is hot. (×)` */
+export function endsWithTruthMark(folded: string): boolean {
+  const content = getFinalParenthesesContent(folded);
+  return content !== null && parseAnswerValue(content)?.kind === 'truth';
+}
+
+/** A slot is the pair of parentheses that takes the answer: `Ice is hot. ( )`, `Ice is hot. (×)` */
+export function endsWithSlot(folded: string): boolean {
+  return getFinalParenthesesContent(folded) === '' || endsWithTruthMark(folded);
+}
+
+export function endsSentence(folded: string): boolean {
+  return isOneOf(folded.slice(-1), '.。?!;') || endsWithSlot(folded);
+}
+
+/** `Which is red?`, `The red planet is:`, `____ is red.` */
+export function isQuestionLike(folded: string): boolean {
+  return isOneOf(folded.slice(-1), '?:…') || BLANK.test(folded) || endsWithSlot(folded);
+}
+
+/** A short line that is not a sentence: `The solar system` */
+export function isTitleLike(folded: string): boolean {
+  return (
+    measureWidth(folded) <= MAX_TITLE_WIDTH && !endsSentence(folded) && !isOneOf(folded.slice(-1), ',{}')
+  );
+}
+
+/** A long line that stops inside a sentence, as text copied from a PDF does. */
+export function isWrapped(folded: string): boolean {
+  return measureWidth(folded) >= MIN_WRAPPED_WIDTH && !endsSentence(folded);
+}
