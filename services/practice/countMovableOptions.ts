@@ -1,7 +1,7 @@
 import { OPTION_LETTERS } from '@/constants/question';
 
 import { analyzeExplanation } from './constraints/analyzeExplanation';
-import { citesLetters, isUsedAsTerm, namesOption } from './constraints/citesLetters';
+import { isUsedAsTerm, optionCitesLetters, stemCitesLetters } from './constraints/citesLetters';
 import { citesAnswerNumber, citesNumbers } from './constraints/citesNumbers';
 import { citesPosition, impliesPosition } from './constraints/citesPosition';
 import { findLetterLists, type LetterList } from './constraints/findLetterLists';
@@ -50,12 +50,12 @@ export function countMovableOptions(question: QuestionText): number {
   if (options.every((option, optionIndex) => option === OPTION_LETTERS[optionIndex])) return LOCKED;
 
   const stemLists = findLetterLists(stem, options.length);
-  if (namesOption(stemLists) || citesPosition(stem)) return LOCKED;
+  if (stemCitesLetters(stemLists, options.length) || citesPosition(stem)) return LOCKED;
 
   const listsByOption = options.map((option) => findLetterLists(option, options.length));
   const hasCitation = options.some(
     (option, optionIndex) =>
-      citesLetters(option, listsByOption[optionIndex], stemLists, options.length) ||
+      optionCitesLetters(option, listsByOption[optionIndex], stemLists, options.length) ||
       citesNumbers(option, question),
   );
   if (hasCitation) return LOCKED;

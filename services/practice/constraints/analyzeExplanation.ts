@@ -1,9 +1,6 @@
-import { findLetterLists, isListInRange, type LetterList } from './findLetterLists';
-import { areLettersAscending } from './findLetterTokens';
-import { isExplicitReference, isRangeStart, isRemarkLabel } from './letterContext';
-
-/** Labels such as ⒝ and Ⓑ, which are never rewritten. */
-const ENCLOSED_LETTER = /[⒜-⒣Ⓐ-Ⓗⓐ-ⓗ]/;
+import { findLetterLists, getOptionIndexes, isListInRange, type LetterList } from './findLetterLists';
+import { areLettersAscending, hasEnclosedLetter } from './findLetterTokens';
+import { isAtClauseStart, isExplicitReference, isRangeStart, isRemarkLabel } from './letterContext';
 
 /** True for "DC" and "CAD": labels that are written as one run are ascending. */
 function hasOnlyAcronyms(list: LetterList): boolean {
@@ -11,9 +8,12 @@ function hasOnlyAcronyms(list: LetterList): boolean {
 }
 
 /** True when labels head one remark per option, apart from the options that references already cover. */
-function areOptionRemarks(labels: LetterList[], references: LetterList[], optionCount: number): boolean {
-  const getOptionIndexes = (lists: LetterList[]): number[] =>
-    lists.flatMap((list) => list.letters.map((letter) => letter.optionIndex));
+export function areOptionRemarks(
+  labels: LetterList[],
+  references: LetterList[],
+  optionCount: number,
+): boolean {
+  if (labels.length === 0 || !isAtClauseStart(labels[0])) return false;
   const labelIndexes = getOptionIndexes(labels);
   const coveredIndexes = new Set([...labelIndexes, ...getOptionIndexes(references)]);
   return new Set(labelIndexes).size === labelIndexes.length && coveredIndexes.size === optionCount;
@@ -24,7 +24,7 @@ function areOptionRemarks(labels: LetterList[], references: LetterList[], option
  * can be neither rewritten nor ignored safely. Both the lock decision and the remap use this result.
  */
 export function analyzeExplanation(explanation: string, optionCount: number): LetterList[] | null {
-  if (ENCLOSED_LETTER.test(explanation)) return null;
+  if (hasEnclosedLetter(explanation)) return null;
   const references: LetterList[] = [];
   const labels: LetterList[] = [];
   for (const list of findLetterLists(explanation, optionCount)) {

@@ -1,25 +1,41 @@
-import { isListInRange, type LetterList } from './findLetterLists';
-import { areLettersAscending } from './findLetterTokens';
+import { areOptionRemarks } from './analyzeExplanation';
+import { getOptionIndexes, isListInRange, type LetterList } from './findLetterLists';
+import { areLettersAscending, hasEnclosedLetter } from './findLetterTokens';
 import { startsWithNonNoun } from './isArticle';
-import { isAtClauseStart, isExplicitReference, isNamedAsOption, startsAtClauseEnd } from './letterContext';
+import {
+  isAtClauseStart,
+  isExplicitReference,
+  isNamedAsOption,
+  isRemarkLabel,
+  startsAtClauseEnd,
+} from './letterContext';
 import { normalizeOption } from './normalizeText';
 import { createLookahead, createLookbehind, joinWords } from './patterns';
 import { removeFunctionWords } from './removeFunctionWords';
-import { COPULA, MODIFIER, RELATION } from './vocabulary';
+import { COPULA, MODIFIER, QUANTIFIER, RELATION } from './vocabulary';
 
-const PREPOSITION = joinWords({
+/** A preposition or verb that takes letters as its object: "a mix of A and C", "满足A和B". */
+const GOVERNING_WORD = joinWords({
   en: 'of|in|on|to|by|with|from|between',
+  zh: '满足|滿足|具[备備]|包[括含]|[结結]合|[是为為有由]',
   vi: 'của|gồm|hợp',
   id: 'dari|gabungan',
 });
+const NON_LABEL_LETTER = /[I-Zi-z\u4e00-\u9fff]/;
 const RANGE_WORD = /^(?:to|through|đến|sampai)$/;
 const LETTER_PUNCTUATION = /[+/.~–—至到-]/g;
 
-const endsWithPreposition = createLookbehind(`${PREPOSITION} `);
+const endsWithGoverningWord = createLookbehind(`${GOVERNING_WORD} ?`);
+const endsWithQuantifier = createLookbehind(`${QUANTIFIER} `);
 const endsWithRelation = createLookbehind(`${RELATION}(?: not| for| in)? ?`);
 const startsWithRelationEnd = createLookahead(' ?(?:除外|[以之]?外|相同|相反)');
 const endsWithComparison = createLookbehind('(?:^|[与與和跟]) ?');
 const startsWithPredicate = createLookahead(` ?(?:${COPULA}|${MODIFIER}|[两兩二三]者|同[时時])`);
+/** A noun that several letters share: "A and B antigens", "A、B两点". */
+const startsWithSharedNoun = createLookahead(
+  ' [a-z]{2,}[^s ]s\\b',
+  ' ?[两兩三]?[个個种種]?(?:[点點型类類股级級族端]|[细細]胞)',
+);
 const startsWithListMarker = createLookahead('[.)] ');
 
 /** True when list is not the first half of a term such as "B cells". */
@@ -35,16 +51,16 @@ function isObjectOfRelation(list: LetterList): boolean {
 
 /** True for several letters with no noun on either side: "A and B can be combined", "a mix of A and C". */
 function isBareList(list: LetterList): boolean {
-  const isUnattached = isAtClauseStart(list) || endsWithPreposition(list.before);
-  return list.tokens.length >= 2 && isUnattached && isNounPhraseEnd(list);
+  if (list.tokens.length < 2) return false;
+  if (endsWithQuantifier(list.before)) return true;
+  const hasNounBefore = !isAtClauseStart(list) && !endsWithGoverningWord(list.before);
+  return !hasNounBefore && (isNounPhraseEnd(list) || !startsWithSharedNoun(list.after));
 }
 
-/** True when option holds two or more distinct labels and otherwise only function words: "A & C only". */
-function hasOnlyLetters(option: string, lists: LetterList[]): boolean {
-  const optionIndexes = lists.flatMap((list) => list.letters.map((letter) => letter.optionIndex));
-  if (new Set(optionIndexes).size < 2) return false;
+/** True when option holds letterCount letters and otherwise only function words: "A & C only". */
+function hasOnlyLetters(option: string, letterCount: number): boolean {
   const words = removeFunctionWords(normalizeOption(option)).filter((word) => !RANGE_WORD.test(word));
-  return words.join('').replace(LETTER_PUNCTUATION, '').length === optionIndexes.length;
+  return words.join('').replace(LETTER_PUNCTUATION, '').length === letterCount;
 }
 
 /**
@@ -65,24 +81,39 @@ export function isUsedAsTerm(list: LetterList, termLists: LetterList[]): boolean
 }
 
 /** True when one of lists is presented as an option: "unlike option A", "B is wrong". */
-export function namesOption(lists: LetterList[]): boolean {
+function namesOption(lists: LetterList[]): boolean {
   return lists.some((list) => isNamedAsOption(list) || isExplicitReference(list));
 }
 
+/** True when a stem, whose letter lists are stemLists, names an option or repeats all of the labels. */
+export function stemCitesLetters(stemLists: LetterList[], optionCount: number): boolean {
+  return (
+    namesOption(stemLists) ||
+    stemLists.some(isObjectOfRelation) ||
+    areOptionRemarks(stemLists.filter(isRemarkLabel), [], optionCount)
+  );
+}
+
 /** True when option, whose letter lists are lists, refers to other options by their labels. */
-export function citesLetters(
+export function optionCitesLetters(
   option: string,
   lists: LetterList[],
   stemLists: LetterList[],
   optionCount: number,
 ): boolean {
+  if (hasEnclosedLetter(option)) return true;
   if (lists.length === 0) return false;
   if (namesOption(lists)) return true;
+
   const inRangeLists = lists.filter((list) => isListInRange(list, optionCount));
-  return (
-    hasOnlyLetters(option, inRangeLists) ||
-    inRangeLists.some(
-      (list) => (isObjectOfRelation(list) || isBareList(list)) && !isUsedAsTerm(list, stemLists),
-    )
+  const optionIndexes = getOptionIndexes(inRangeLists);
+  const isLettersOnly = hasOnlyLetters(option, optionIndexes.length);
+  if (isLettersOnly && new Set(optionIndexes).size >= 2) return true;
+
+  // "A only" and "not B" cite an option, whereas "C" alone is a value.
+  const isQualifiedLetter = isLettersOnly && NON_LABEL_LETTER.test(option);
+  return inRangeLists.some(
+    (list) =>
+      (isQualifiedLetter || isObjectOfRelation(list) || isBareList(list)) && !isUsedAsTerm(list, stemLists),
   );
 }

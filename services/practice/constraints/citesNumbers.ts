@@ -10,7 +10,10 @@ const SINGLE_DIGIT_HINT = /[1-8１-８①-⑧⑴-⑻](?<![0-9].)(?![0-9])/;
 const LABEL_NUMBERS = /^[1-8](?:\+[1-8])*$/;
 /** "3, 1, 2" */
 const NUMBER_SEQUENCE = /^[1-8 ,、()]+$/;
-const SPACED_NUMBERS = /^[1-8\s+]+$/;
+/** Numbers that are values: the output "1 2 3", the sum "1+2" and the point "(1, 2)". */
+const NUMERIC_VALUE = /^[1-8\s+]+$|^\([1-8, ]+\)$/;
+/** "①和③": circled numbers label statements, even ones that the stem shows only in a picture. */
+const CIRCLED_NUMBER_LIST = /^[①-⑧\s,，、和与與及。]+$/;
 const RELATION_WORD = new RegExp(RELATION);
 
 const STANDALONE_NUMBER = /(?<![0-9]|[0-9]\.)[1-8](?![0-9]|\.[0-9])/g;
@@ -38,11 +41,11 @@ function findNumbers(text: string, pattern: RegExp): string[] {
 
 /** True when option refers to other options by number, as "Both 1 and 2" does unless the stem lists 1 and 2. */
 export function citesNumbers(option: string, { stem, options }: QuestionText): boolean {
-  if (!SINGLE_DIGIT_HINT.test(option)) return false;
+  if (!SINGLE_DIGIT_HINT.test(option) || CIRCLED_NUMBER_LIST.test(option)) return false;
   const text = normalizeOption(option);
   const numbers = [...new Set(text.match(STANDALONE_NUMBER))];
   if (numbers.length < 2 && !RELATION_WORD.test(text)) return false;
-  if (SPACED_NUMBERS.test(text) || numbers.some((number) => Number(number) > options.length)) return false;
+  if (NUMERIC_VALUE.test(text) || numbers.some((number) => Number(number) > options.length)) return false;
   if (!removeFunctionWords(text).every((word) => LABEL_NUMBERS.test(word))) return false;
   const stemNumbers = findNumbers(stem, NUMBER_SEQUENCE.test(text) ? STANDALONE_NUMBER : LIST_MARKER);
   return numbers.some((number) => !stemNumbers.includes(number));

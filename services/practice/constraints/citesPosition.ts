@@ -1,22 +1,23 @@
 import { normalizeOption } from './normalizeText';
-import { compileAlternatives } from './patterns';
+import { compileAlternatives, createPrecheck } from './patterns';
 
 const EN_ORDINAL = '(?:first|second|third|fourth|fifth|sixth|last|1st|2nd|3rd|[4-8]th)';
 const EN_RELATIVE = '(?:previous|preceding|next|top|bottom|middle|former|latter|penultimate)';
 const EN_COUNT = '(?: (?:two|three|four|[2-4]))?';
 const EN_NOUN = '(?:option|choice|answer|alternative)';
 const ZH_NUMBER = '[一二两兩三四五六七八1-8]';
-const ZH_POSITION = `(?:第${ZH_NUMBER}|最[后後]${ZH_NUMBER}?|[前后後]面?${ZH_NUMBER}|(?<!以)[上下]一)`;
+const ZH_POSITION = `(?:第${ZH_NUMBER}(?:[、,和]?${ZH_NUMBER}){0,3}|最[后後]${ZH_NUMBER}?|[前后後]面?${ZH_NUMBER}|(?<!以)[上下]一)`;
 const VI_NOUN = '(?:đáp án|phương án|lựa chọn|câu trả lời)';
 const VI_POSITION = '(?:đầu|cuối|thứ (?:nhất|hai|ba|tư|năm|[1-8]))';
 const ID_POSITION = '(?:pertama|kedua|ketiga|keempat|kelima|terakhir|sebelumnya|ke-?[1-8])';
 
-/** Every match of OPTION_POSITION contains one of these. Full-width and decomposed letters always pass. */
-const OPTION_POSITION_HINT =
-  /option|choice|answer|alternative|above|previous|(?:but|except) the|[项項案\u0300-\u0323ａ-ｚ]|同上|án|chọn|lời|như trên|pilihan|opsi|jawaban/i;
+const mayCitePosition = createPrecheck(
+  'op[ts]i|a(?:nswer|lternative|bove)|choice|p(?:revious|ilihan)|but the|except|jawaban',
+  '项項案同áọờư',
+);
 
 const OPTION_POSITION = compileAlternatives([
-  `\\b(?:${EN_ORDINAL}|${EN_RELATIVE})${EN_COUNT} ${EN_NOUN}s?\\b`, // the last two choices
+  `\\b(?:${EN_ORDINAL}|${EN_RELATIVE})${EN_COUNT} ${EN_NOUN}s?\\b(?<!first choice(?= (?:of|for|drug)))`, // the last two choices
   '\\bfinal (?:option|choice)\\b', // the final option
   `\\b${EN_NOUN}s? (?:number |no\\. ?|[#(])?(?:[1-8]|one|two|three|four)\\b(?![.,][0-9]| of | questions?)`, // option 2
   `\\bthe ${EN_NOUN} (?:directly |just )?above\\b`, // the option above
@@ -30,25 +31,35 @@ const OPTION_POSITION = compileAlternatives([
   `\\b(?:pilihan|opsi|jawaban) (?:yang )?(?:${ID_POSITION}|(?:nomor )?[1-8])\\b`, // pilihan kedua
 ]);
 
-/** Every match of IMPLIED_POSITION contains one of these. */
-const IMPLIED_POSITION_HINT =
-  /first|second|third|fourth|fifth|sixth|last|[个個种種句者]|đầu|cuối|thứ|yang|pernyataan/i;
+const mayImplyPosition = createPrecheck(
+  `${EN_ORDINAL}|next|previous|former|latter|option|choice|yang|pernyataan`,
+  '第前后後ầốứ',
+);
 
 const IMPLIED_POSITION = compileAlternatives([
   `\\b${EN_ORDINAL}${EN_COUNT} (?:statement|response)s?\\b`, // the second statement
   `\\bthe ${EN_ORDINAL}${EN_COUNT}(?: ones?)? (?:is|are|was|were)\\b`, // the first two are wrong
   `\\bthe ${EN_ORDINAL} (?:one|two|three)(?:$|[,.;]| [a-z]+s (?:the|an?) )`, // so pick the last one
+  '\\bthe (?:next|previous) one(?:$|[,.;]| is| are)', // the next one is wrong
+  '\\bthe (?:former|latter) is (?:correct|right|wrong|incorrect)', // the latter is correct
+  '\\b(?:above|below|before|after) (?:option|choice) ', // everything after option B
   `${ZH_POSITION}[个個种種句者](?:说法|說法|表述|[都均是不]{0,3}(?:正[确確]|[错錯]|[对對](?:$|[,;。的])))`, // 第二种说法
   `(?:^|\\s)(?:ý|câu|phát biểu) ${VI_POSITION}`, // ý thứ hai
   `\\bpernyataan ${ID_POSITION}|\\byang ${ID_POSITION} (?:benar|salah)`, // pernyataan kedua
 ]);
 
+/** "Both the first and the second" */
+const ORDINAL_LIST = new RegExp(
+  `^(?:(?:both|n?either|only) )?(?:the )?${EN_ORDINAL}(?:(?:,|,? (?:and|n?or|&)) (?:the )?${EN_ORDINAL}){1,3}(?:\\.?$| (?:only|are|is|ones?)\\b)`,
+  'i',
+);
+
 /** True when text refers to an option by its position: "the first option", "option 2", "前两项". */
 export function citesPosition(text: string): boolean {
-  return OPTION_POSITION_HINT.test(text) && OPTION_POSITION.test(normalizeOption(text));
+  return ORDINAL_LIST.test(text) || (mayCitePosition(text) && OPTION_POSITION.test(normalizeOption(text)));
 }
 
 /** True when explanation has an ordinal that may mean an option, as in "the first two are wrong". */
 export function impliesPosition(explanation: string): boolean {
-  return IMPLIED_POSITION_HINT.test(explanation) && IMPLIED_POSITION.test(normalizeOption(explanation));
+  return mayImplyPosition(explanation) && IMPLIED_POSITION.test(normalizeOption(explanation));
 }

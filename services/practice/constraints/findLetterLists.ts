@@ -101,3 +101,7 @@ export function findLetterLists(text: string, optionCount: number): LetterList[]
 export function isListInRange(list: LetterList, optionCount: number): boolean {
   return list.letters.every((letter) => letter.optionIndex < optionCount);
 }
+
+export function getOptionIndexes(lists: LetterList[]): number[] {
+  return lists.flatMap((list) => list.letters.map((letter) => letter.optionIndex));
+}

@@ -1,4 +1,4 @@
-import { isArticle } from './isArticle';
+import { isArticle, isPlainArticleAt } from './isArticle';
 import { normalizeText } from './normalizeText';
 import { createLookahead, createLookbehind, LATIN_LETTERS } from './patterns';
 import { COPULA, OPTION_NOUN, VERDICT } from './vocabulary';
@@ -21,9 +21,12 @@ export interface LetterToken {
   isWordLike: boolean;
 }
 
-/** Letters A to H in one case that are not part of a longer word, a number ("3D") or a unit ("°C"). */
+const ENCLOSED_LETTER = /[⒜-⒣Ⓐ-Ⓗⓐ-ⓗ]/;
+const LABEL_LETTERS = 'A-Ha-hＡ-Ｈａ-ｈ';
+
+/** Letters A to H that are not part of a longer word, a number ("3D") or a unit ("°C"). */
 const LETTER_RUN = new RegExp(
-  `(?<![${LATIN_LETTERS}0-9°])(?:[A-HＡ-Ｈ]{1,8}|[a-hａ-ｈ]{1,8})(?![${LATIN_LETTERS}])`,
+  `[${LABEL_LETTERS}](?<![${LATIN_LETTERS}0-9°].)[${LABEL_LETTERS}]{0,7}(?![${LATIN_LETTERS}])`,
   'g',
 );
 
@@ -46,12 +49,18 @@ function getOptionIndex(character: string): number {
   return (character.charCodeAt(0) & 0b11111) - 1;
 }
 
+/** True when text has a label such as ⒝ or Ⓑ, which is not tokenised and so cannot be rewritten. */
+export function hasEnclosedLetter(text: string): boolean {
+  return ENCLOSED_LETTER.test(text);
+}
+
 export function areLettersAscending(letters: Letter[]): boolean {
   return letters.every((letter, index) => index === 0 || letter.optionIndex > letters[index - 1].optionIndex);
 }
 
-/** False for "bad", "be" and "ADD", which are words. True for "B", "abd" and "CA". */
+/** False for "bad", "be", "Ca" and "ADD", which are words. True for "B", "abd" and "CA". */
 function canBeLabels(run: string, isLowercase: boolean): boolean {
+  if (!isLowercase && run !== run.toUpperCase()) return false;
   for (let index = 1; index < run.length; index++) {
     if (isLowercase ? run[index] <= run[index - 1] : run.indexOf(run[index]) < index) return false;
   }
@@ -71,17 +80,16 @@ export function findLetterTokens(text: string): LetterToken[] {
   for (let match = LETTER_RUN.exec(text); match; match = LETTER_RUN.exec(text)) {
     const run = match[0];
     const startIndex = match.index;
+    if (isPlainArticleAt(text, startIndex)) continue;
     const isLowercase = run === run.toLowerCase();
     if (!canBeLabels(run, isLowercase)) continue;
     const isWordLike =
       ((run === 'a' || run === 'A') && isArticle(text, startIndex)) || isCompoundAt(text, startIndex);
     if (isWordLike && !isIntroducedAsLabel(text, startIndex, run)) continue;
-    const letters = run
-      .split('')
-      .map((character, offset) => ({
-        textIndex: startIndex + offset,
-        optionIndex: getOptionIndex(character),
-      }));
+    const letters = run.split('').map((character, offset) => ({
+      textIndex: startIndex + offset,
+      optionIndex: getOptionIndex(character),
+    }));
     tokens.push({ startIndex, endIndex: startIndex + run.length, letters, isLowercase, isWordLike });
   }
   return tokens;

@@ -1,6 +1,6 @@
 import { normalizeText } from './normalizeText';
 import { compileAlternatives, createLookahead, createLookbehind, joinWords } from './patterns';
-import { CONJUNCTION, COPULA, VERDICT } from './vocabulary';
+import { CONJUNCTION, COPULA, OPTION_NOUN, VERDICT } from './vocabulary';
 
 const CONTEXT_LENGTH = 40;
 
@@ -9,19 +9,26 @@ const NON_NOUN = joinWords({
   en:
     'because|since|as|but|so|if|when|while|which|that|than|then|the|an?|its?|this|only|alone|also|not|too|' +
     'here|both|all|just|never|always|still|instead|however|with|without|for|to|of|in|on|at|by|from|through|' +
-    "depending|have|(?:has|had|do|does|did|could|would|should)(?:n['’]t)?|can|cannot|will|may|might|must",
+    "along|together|followed|depending|have|(?:has|had|do|does|did|could|would|should)(?:n['’]t)?|can|cannot|will|may|might|must",
   vi: 'sai|cho|do|khi',
   id: 'benar|salah|tepat|karena|tidak|bukan|kurang|saja|juga|yang',
 });
 
 /** An English verb with its subject before it: "A describes", "A wrongly assumes", "A ignored the". */
-const INFLECTED_VERB = '(?:[a-z]+ly )?(?:[a-z]+[b-hj-rtv-z]s(?![a-z-])|[a-z]+ (?:the|an?) |[a-z]+ed that )';
-const SINGULAR_NOUN_IN_S = '(?:series|species|lens|means|news|sales|systems|[a-z]+ics) ';
+const INFLECTED_VERB =
+  '(?:[a-z]+ly |best |better )?(?:[a-z]+[b-hj-rtv-z]s(?![a-z-])|[a-z]+ (?:the|an?) |[a-z]{3,}ed(?:$|[.;]| that| to| because))';
+const SINGULAR_NOUN_IN_S = '(?:series|species|lens|means (?:of|to)|news|sales|systems|[a-z]+ics) ';
+const FUNCTION_WORD = `(?:${NON_NOUN}|${CONJUNCTION}|${COPULA})(?!-)`;
 
 /** True when the text after a letter starts with a function word, so the letter modifies no noun. */
-export const startsWithNonNoun = createLookahead(` (?:${NON_NOUN}|${CONJUNCTION}|${COPULA})(?!-)`);
+export const startsWithNonNoun = createLookahead(` ${FUNCTION_WORD}`);
 
-const startsWithEnglishWord = createLookahead(`[ \\n]["'“‘($]?[a-z0-9]+(?![a-z0-9à-ưạ-ỹ])`);
+/** The most frequent article, "a" between two lowercase words. It is recognised without normalisation. */
+export const isPlainArticleAt = createLookahead(
+  `a(?<= [a-z]+,? a)(?<!${OPTION_NOUN} a) (?!${FUNCTION_WORD})[a-z]+[ ,.-]`,
+);
+
+const startsWithEnglishWord = createLookahead(` ["'“‘($]?[a-z0-9]+(?![a-z0-9à-ưạ-ỹ])`);
 const startsWithPredicate = createLookahead(
   ` (?!${SINGULAR_NOUN_IN_S})${INFLECTED_VERB}`,
   ` ${VERDICT}(?:$|[,.;:\\n]| because| since| as )`,

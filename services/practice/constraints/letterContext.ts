@@ -4,16 +4,16 @@ import { COPULA, ITEM_NOUN, MODIFIER, OPTION_NOUN, VERDICT } from './vocabulary'
 
 /** A verb whose object is an option: "choose B", "故选B". */
 const SELECTION_VERB = joinWords({
-  en: 'choose|select|pick|eliminates?|rules? out|ans',
-  zh: '选择|選擇|选|選|排除',
+  en: 'choose|select|pick|eliminates?|rules? out|ans\\.?',
+  zh: '选择|選擇|选|選|排除|答',
   vi: 'chọn|loại trừ|loại bỏ',
-  id: 'pilih|memilih|jawab',
+  id: 'pilih|memilih|jawab|kunci(?= ?:)',
 });
 
 /** A word after which a letter is the subject of a clause and not part of a term: "so B", "故B". */
 const CLAUSE_OPENER = joinWords({
   en: 'so|thus|hence|therefore|because|since|while|whereas|but|and|why|that|only|both|n?either|although',
-  zh: '故|所以|因此|因而|因为|因為|可知|可见|可見|只有|仅|僅|则|則|而|但|即|其中|[本此][题題]|正确|正確|错误|錯誤',
+  zh: '故|所以|因此|因而|因为|因為|可知|可见|可見|只有|仅|僅|则|則|而|但|即|其中|所述|[本此][题題]|正确|正確|错误|錯誤',
   vi: 'nên|vậy|do đó|vì|còn|nhưng|và|chỉ có|chỉ|cả|suy ra',
   id: 'jadi|maka|sehingga|karena|karena itu|sedangkan|tetapi|namun|dan|hanya|baik',
 });
@@ -80,7 +80,8 @@ export function isRangeStart(list: LetterList): boolean {
 
 /** True when list heads a remark, as each letter does in "A: too slow. B: too large." */
 export function isRemarkLabel(list: LetterList): boolean {
-  if (list.tokens[0].isLowercase || !endsAtPunctuation(list.before)) return false;
+  if (list.tokens[0].isLowercase) return false;
+  if (!endsAtPunctuation(list.before) && !list.before.endsWith(' ')) return false;
   return list.isBracketed || startsWithLabelPunctuation(list.after);
 }
 

@@ -1,5 +1,5 @@
 import { normalizeOption } from './normalizeText';
-import { compileAlternatives } from './patterns';
+import { compileAlternatives, createPrecheck } from './patterns';
 import { removeFunctionWords } from './removeFunctionWords';
 import {
   COPULA,
@@ -12,15 +12,13 @@ import {
   VERDICT,
 } from './vocabulary';
 
-/** Every summary option contains one of these. Full-width and decomposed letters always pass. */
-const SUMMARY_HINT = compileAlternatives(
-  [
-    '\\b(?:all|no|not|none|both|n?either|any|each|every|everything|others?|else|above|these|first)\\b',
-    '[都均皆全者其前上下无無没沒\\u0300-\\u0323ａ-ｚＩ-Ｚ]|所有',
-    'cả|đều|mọi|không|trên|khác|semua|seluruh|anya|tnya|lain|tidak|atas',
-  ],
-  'i',
+const mayBeSummary = createPrecheck(
+  '(?:all|no|none|both|n?either|any|each|every(?:thing)?|others?|else|above|these|first|listed)\\b|' +
+    'semua|seluruh|ke(?:dua|tiga|empat)|duanya|lainnya|tidak|(?:di)?atas',
+  '都均皆全者其前上下所兼无無没沒ảềọôêá',
 );
+
+const SPACE_BETWEEN_HAN = / (?<=[\u4e00-\u9fff] )(?=[\u4e00-\u9fff])/g;
 
 /** "the first three", "前三个" */
 const LEADING_RANGE = `(?:\\bfirst |前面?)${COUNT}`;
@@ -30,14 +28,15 @@ const SUMMARY_KEYWORD = compileAlternatives([QUANTIFIER, LEADING_RANGE, NO_ANSWE
 const COUNT_PHRASE = new RegExp(`(?:${LEADING_RANGE}|${COUNT})[个個种種者]?`, 'g');
 
 const EN_QUANTITY = '(?:all|none|both|n?either|any|each|some|one|two|three|combination)';
-const ZH_QUANTITY = `(?:[都均皆全各任无無没沒]|所有|之一|${COUNT}[者种種个個点點]|${OPTION_NOUN}|${ITEM_NOUN}|正[确確]|不[对對])`;
+const ZH_QUANTITY = `(?:[都均皆全各任兼无無没沒]|所有|之一|共同|${COUNT}[者种種个個点點]|${OPTION_NOUN}|${ITEM_NOUN}|正[确確]|不[对對])`;
 
 /** Phrases that refer to the other options whatever subject matter accompanies them. */
 const SUMMARY_PHRASE = compileAlternatives([
   `\\b${EN_QUANTITY} (?:of the|of|the) (?:${DIRECTION}|${OPTION_NOUN})(?![ -]average| [0-9])`, // all of the above methods work
   `^(?:more than |only |any |an? )?${EN_QUANTITY} (?:of )?(?:these|them)\\b`, // none of these will compile
   `\\bthe above(?:$|[,;]| (?:${COPULA}|${OPTION_NOUN}|${COUNT}|and|all))`, // depends on the above
-  '^(?:not (?:listed|given above|mentioned above)|something else|nothing above)(?: above| here)?$', // not listed
+  '^(?:all|none) above[ -](?:mentioned|listed)', // all above-mentioned methods
+  '^(?:(?:the answer is )?not (?:listed|given above|mentioned above)|something else|nothing above)(?: above| here)?$', // not listed
   '^others? ?[(:]', // other (please specify)
   `(?:^|[,(是非除含括备備有合足于於])(?:以上(?![海级級帝市])|上述|上列|前述)(?:.{0,8}${ZH_QUANTITY}|(?<=...)$)`, // 以上方法均可行
   `^(?:上面|前面|以下|下列|下述|下面).{0,6}[都均皆]`, // 下列方法都可行
@@ -76,8 +75,8 @@ function findStatedCount(text: string): number | null {
 
 /** Returns null when option does not refer to the other options as a group. */
 export function parseSummaryOption(option: string): SummaryOption | null {
-  if (!SUMMARY_HINT.test(option)) return null;
-  const text = normalizeOption(option);
+  if (!mayBeSummary(option)) return null;
+  const text = normalizeOption(option).replace(SPACE_BETWEEN_HAN, '');
   if (!SUMMARY_PHRASE.test(text) && !hasOnlySummaryWords(text)) return null;
   return { statedCount: findStatedCount(text), remainingText: text.replace(LEADING_RANGE_PHRASE, '') };
 }

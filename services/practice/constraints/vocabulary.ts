@@ -51,9 +51,9 @@ export const MODIFIER = joinWords({
 /** A word that covers all of the other options or none of them: "Neither", "都不是". */
 export const QUANTIFIER = joinWords({
   en: 'all|none|both|neither|either|any|each|every(?:thing)?|others?',
-  zh: '都|均|皆|全部|全(?=[对對错錯是不选選正])|所有|其[他它]|[两兩二三四]者',
+  zh: '都|均|皆|全部|全(?=[对對错錯是不选選正])|所有|其[他它余餘]|兼而有之|[两兩二三四]者',
   vi: 'tất cả|cả|đều|mọi',
-  id: 'semua(?:nya)?|seluruh(?:nya)?|(?:ke)?dua-duanya|ke(?:dua|tiga|empat)nya|lainnya',
+  id: 'semua(?:nya)?|seluruh(?:nya)?|(?:ke)?dua-duanya|ke(?:dua|tiga|empat)(?:nya|(?= jawaban| pilihan))|lainnya',
 });
 
 /** A word that points to the text before or after it: "the above", "上述". */
