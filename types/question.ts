@@ -19,3 +19,8 @@ export interface Question extends QuestionContent {
   /** Incremented when options or correct change. */
   revision: number;
 }
+
+export interface QuestionListItem extends Pick<Question, 'id' | 'type' | 'stem' | 'needsReview'> {
+  /** Position in the bank, starting at 1. */
+  questionNumber: number;
+}

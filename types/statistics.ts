@@ -1,0 +1,6 @@
+export interface DailyTotal {
+  /** Local date as YYYY-MM-DD. */
+  day: string;
+  answerCount: number;
+  correctCount: number;
+}
