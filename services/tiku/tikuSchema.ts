@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { validateBankName } from '@/services/library/bankName';
+import { validateQuestion } from '@/utils/validateQuestion';
+
+export const TIKU_VERSION = 1;
+
+/** A NUL or an unpaired surrogate. SQLite would not return either unchanged. */
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+
+const textSchema = z.string().refine((text) => !UNSTORABLE_CHARACTER.test(text));
+
+const questionSchema = z
+  .object({
+    type: z.enum(['single', 'multiple', 'truefalse']),
+    stem: textSchema,
+    options: z.array(textSchema),
+    correct: z.array(z.int()).transform((indexes) => indexes.sort((left, right) => left - right)),
+    explanation: textSchema.nullable().default(null),
+  })
+  .refine((question) => validateQuestion(question).length === 0);
+
+/** The fields that every version has, and what is needed to enforce limits before the full check. */
+export const tikuHeaderSchema = z.object({
+  format: z.literal('tiku'),
+  version: z.int().positive(),
+  questions: z.unknown().optional(),
+});
+
+export const tikuFileSchema = z.object({
+  format: z.literal('tiku'),
+  version: z.literal(TIKU_VERSION),
+  bank: z.object({ name: textSchema.refine((name) => validateBankName(name) === null) }),
+  questions: z.array(questionSchema),
+});
+
+export type TikuFile = z.output<typeof tikuFileSchema>;
