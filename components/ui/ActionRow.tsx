@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, type Tone } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { layout } from './layout';
+import { Touchable } from './Touchable';
+
+export interface ActionRowProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  description?: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function ActionRow({
+  icon,
+  tone,
+  label,
+  description,
+  isDisabled = false,
+  onPress,
+}: ActionRowProps): ReactElement {
+  return (
+    <Touchable aria-label={label} accessibilityHint={description} disabled={isDisabled} onPress={onPress}>
+      <Card style={[layout.row, styles.card]}>
+        <IconCircle icon={icon} tone={isDisabled ? 'neutral' : tone} />
+        <View style={layout.fill}>
+          <AppText variant="cardTitle" color={isDisabled ? 'textMuted' : 'text'}>
+            {label}
+          </AppText>
+          {description !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {!isDisabled && <Icon name="chevron-forward" color="textMuted" />}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: SPACING.gap },
+});

@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the surrounding control or text carries the accessible label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}
