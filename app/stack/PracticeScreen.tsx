@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { PracticeSession } from '@/components/practice/PracticeSession';
+import { PendingScreen } from '@/components/ui/PendingScreen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePrompts } from '@/hooks/usePrompts';
+import { useServices } from '@/hooks/useServices';
+import { pauseSession } from '@/services/practice/endSession';
+import { createPracticeStore } from '@/stores/practiceStore';
+
+import type { StackScreenProps } from './screenProps';
+
+export function PracticeScreen({ navigation, route }: StackScreenProps<'Practice'>): ReactElement {
+  const { sessionId } = route.params;
+  const services = useServices();
+  const { confirmAction } = usePrompts();
+  const [store] = useState(() => createPracticeStore(services, sessionId));
+  const practice = useStore(store);
+  const { step, summary, hasLoadFailed, loadSession } = practice;
+
+  const bypassLeaveGuard = useLeaveGuard(step !== null, async () => {
+    const isConfirmed = await confirmAction({
+      title: 'Leave session? Progress is saved.',
+      message: 'Tap Continue on the bank to pick up where you stopped.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+    });
+    // A session that stays active resumes like a paused one, so a failed write must not block leaving.
+    if (isConfirmed) await pauseSession(services, sessionId).catch(() => undefined);
+    return isConfirmed;
+  });
+
+  useEffect(() => {
+    loadSession();
+  }, [loadSession]);
+
+  useEffect(() => {
+    if (!summary) return;
+    bypassLeaveGuard();
+    navigation.replace('SessionSummary', summary);
+  }, [bypassLeaveGuard, navigation, summary]);
+
+  if (step) return <PracticeSession sessionId={sessionId} step={step} practice={practice} />;
+  return (
+    <PendingScreen
+      header={<StackHeader backButton="close" />}
+      query={{ status: hasLoadFailed ? 'failed' : 'loading', reloadData: loadSession }}
+    />
+  );
+}
