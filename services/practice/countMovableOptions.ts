@@ -3,8 +3,9 @@ import { OPTION_LETTERS } from '@/constants/question';
 import { analyzeExplanation } from './constraints/analyzeExplanation';
 import { isUsedAsTerm, optionCitesLetters, stemCitesLetters } from './constraints/citesLetters';
 import { citesAnswerNumber, citesNumbers } from './constraints/citesNumbers';
-import { citesPosition, impliesPosition } from './constraints/citesPosition';
+import { citesPosition, impliesPosition, isOrdinalList } from './constraints/citesPosition';
 import { findLetterLists, type LetterList } from './constraints/findLetterLists';
+import { foldText } from './constraints/normalizeText';
 import { parseSummaryOption } from './constraints/parseSummaryOption';
 import type { QuestionText } from './constraints/questionText';
 
@@ -14,8 +15,9 @@ const LOCKED = 0;
 function countOrdinaryOptions(options: string[], listsByOption: LetterList[][]): number {
   let ordinaryCount = 0;
   for (let optionIndex = 0; optionIndex < options.length; optionIndex++) {
-    const summary = parseSummaryOption(options[optionIndex]);
-    if (citesPosition(summary?.remainingText ?? options[optionIndex])) return LOCKED;
+    const foldedOption = foldText(options[optionIndex]);
+    const summary = parseSummaryOption(foldedOption);
+    if (citesPosition(summary?.remainingText ?? foldedOption) || isOrdinalList(foldedOption)) return LOCKED;
     if (summary) {
       const coversAllOptions = summary.statedCount === null || summary.statedCount === ordinaryCount;
       if (!coversAllOptions || listsByOption[optionIndex].length > 0) return LOCKED;
@@ -32,7 +34,8 @@ function countOrdinaryOptions(options: string[], listsByOption: LetterList[][]):
 function canRemapExplanation(question: QuestionText, listsByText: LetterList[][]): boolean {
   const { explanation, options } = question;
   if (!explanation) return true;
-  if (citesPosition(explanation) || impliesPosition(explanation)) return false;
+  const foldedExplanation = foldText(explanation);
+  if (citesPosition(foldedExplanation) || impliesPosition(foldedExplanation)) return false;
   if (citesAnswerNumber(explanation, question)) return false;
   const references = analyzeExplanation(explanation, options.length);
   if (references === null) return false;
@@ -50,7 +53,7 @@ export function countMovableOptions(question: QuestionText): number {
   if (options.every((option, optionIndex) => option === OPTION_LETTERS[optionIndex])) return LOCKED;
 
   const stemLists = findLetterLists(stem, options.length);
-  if (stemCitesLetters(stemLists, options.length) || citesPosition(stem)) return LOCKED;
+  if (stemCitesLetters(stemLists, options.length) || citesPosition(foldText(stem))) return LOCKED;
 
   const listsByOption = options.map((option) => findLetterLists(option, options.length));
   const hasCitation = options.some(

@@ -1,4 +1,5 @@
 import { areOptionRemarks } from './analyzeExplanation';
+import { createVocabularyCheck } from './createVocabularyCheck';
 import { getOptionIndexes, isListInRange, type LetterList } from './findLetterLists';
 import { areLettersAscending, hasEnclosedLetter } from './findLetterTokens';
 import { startsWithNonNoun } from './isArticle';
@@ -11,7 +12,6 @@ import {
 } from './letterContext';
 import { normalizeOption } from './normalizeText';
 import { createLookahead, createLookbehind, joinWords } from './patterns';
-import { removeFunctionWords } from './removeFunctionWords';
 import { COPULA, MODIFIER, QUANTIFIER, RELATION } from './vocabulary';
 
 /** A preposition or verb that takes letters as its object: "a mix of A and C", "满足A和B". */
@@ -22,8 +22,13 @@ const GOVERNING_WORD = joinWords({
   id: 'dari|gabungan',
 });
 const NON_LABEL_LETTER = /[I-Zi-z\u4e00-\u9fff]/;
-const RANGE_WORD = /^(?:to|through|đến|sampai)$/;
-const LETTER_PUNCTUATION = /[+/.~–—至到-]/g;
+
+/** True when an option holds letters and otherwise only function words: "A & C only". */
+const hasOnlyLetters = createVocabularyCheck(
+  joinWords({ en: '[a-h]+(?!\\+\\+)|to|through', zh: '至|到', vi: 'đến', id: 'sampai' }),
+  '[+/.~–—-]',
+  RELATION,
+);
 
 const endsWithGoverningWord = createLookbehind(`${GOVERNING_WORD} ?`);
 const endsWithQuantifier = createLookbehind(`${QUANTIFIER} `);
@@ -34,7 +39,7 @@ const startsWithPredicate = createLookahead(` ?(?:${COPULA}|${MODIFIER}|[两兩�
 /** A noun that several letters share: "A and B antigens", "A、B两点". */
 const startsWithSharedNoun = createLookahead(
   ' [a-z]{2,}[^s ]s\\b',
-  ' ?[两兩三]?[个個种種]?(?:[点點型类類股级級族端]|[细細]胞)',
+  ' ?[两兩三]?[个個种種]?(?:[点點型类類股级級族端]|(?<=[两兩三])相|[细細]胞)',
 );
 const startsWithListMarker = createLookahead('[.)] ');
 
@@ -55,12 +60,6 @@ function isBareList(list: LetterList): boolean {
   if (endsWithQuantifier(list.before)) return true;
   const hasNounBefore = !isAtClauseStart(list) && !endsWithGoverningWord(list.before);
   return !hasNounBefore && (isNounPhraseEnd(list) || !startsWithSharedNoun(list.after));
-}
-
-/** True when option holds letterCount letters and otherwise only function words: "A & C only". */
-function hasOnlyLetters(option: string, letterCount: number): boolean {
-  const words = removeFunctionWords(normalizeOption(option)).filter((word) => !RANGE_WORD.test(word));
-  return words.join('').replace(LETTER_PUNCTUATION, '').length === letterCount;
 }
 
 /**
@@ -107,7 +106,7 @@ export function optionCitesLetters(
 
   const inRangeLists = lists.filter((list) => isListInRange(list, optionCount));
   const optionIndexes = getOptionIndexes(inRangeLists);
-  const isLettersOnly = hasOnlyLetters(option, optionIndexes.length);
+  const isLettersOnly = inRangeLists.length === lists.length && hasOnlyLetters(normalizeOption(option));
   if (isLettersOnly && new Set(optionIndexes).size >= 2) return true;
 
   // "A only" and "not B" cite an option, whereas "C" alone is a value.

@@ -1,13 +1,12 @@
+import { createVocabularyCheck } from './createVocabularyCheck';
 import { normalizeOption, normalizeText } from './normalizeText';
 import { compileAlternatives, joinWords } from './patterns';
 import type { QuestionText } from './questionText';
-import { removeFunctionWords } from './removeFunctionWords';
 import { COPULA, ITEM_NOUN, OPTION_NOUN, RELATION, VERDICT } from './vocabulary';
 
 /** A digit that is not part of a longer number. It is tested before any normalisation. */
 const SINGLE_DIGIT_HINT = /[1-8１-８①-⑧⑴-⑻](?<![0-9].)(?![0-9])/;
-/** "2" or "1+2" */
-const LABEL_NUMBERS = /^[1-8](?:\+[1-8])*$/;
+const hasOnlyNumbers = createVocabularyCheck('[1-8](?![0-9])', '\\+', RELATION);
 /** "3, 1, 2" */
 const NUMBER_SEQUENCE = /^[1-8 ,、()]+$/;
 /** Numbers that are values: the output "1 2 3", the sum "1+2" and the point "(1, 2)". */
@@ -43,10 +42,10 @@ function findNumbers(text: string, pattern: RegExp): string[] {
 export function citesNumbers(option: string, { stem, options }: QuestionText): boolean {
   if (!SINGLE_DIGIT_HINT.test(option) || CIRCLED_NUMBER_LIST.test(option)) return false;
   const text = normalizeOption(option);
+  if (NUMERIC_VALUE.test(text) || !hasOnlyNumbers(text)) return false;
   const numbers = [...new Set(text.match(STANDALONE_NUMBER))];
   if (numbers.length < 2 && !RELATION_WORD.test(text)) return false;
-  if (NUMERIC_VALUE.test(text) || numbers.some((number) => Number(number) > options.length)) return false;
-  if (!removeFunctionWords(text).every((word) => LABEL_NUMBERS.test(word))) return false;
+  if (numbers.some((number) => Number(number) > options.length)) return false;
   const stemNumbers = findNumbers(stem, NUMBER_SEQUENCE.test(text) ? STANDALONE_NUMBER : LIST_MARKER);
   return numbers.some((number) => !stemNumbers.includes(number));
 }

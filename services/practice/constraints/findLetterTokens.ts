@@ -37,6 +37,7 @@ const isCompoundAt = createLookahead(
   '[A-Ha-h]+(?:[0-9]|_[A-Za-z0-9])', // B12, a_1
   '[Cc]\\+\\+|[CFcf]#|B[+-]? ?(?:tree|树|樹)', // C++, C#, B+ tree
   `[A-Ha-h]-(?!${VERDICT}|[A-H]+\\b)(?:[a-z]{2}|[A-Z]{2})`, // e-mail, C-SCAN
+  '(?:[AD]/|(?<=[AD]/))[ABCD] ?(?:conver|test|[转轉][换換]|[测測][试試])', // A/D converter, A/B test
   'e\\.g\\b|a\\.m\\b|(?<=\\be\\.)g|(?<=\\bi\\.)e', // e.g., a.m., i.e.
   "(?<=[A-Za-z]['’])d|(?<=%)[a-h]", // I'd, %d
 );

@@ -35,17 +35,3 @@ export function createLookbehind(...sources: string[]): (text: string) => boolea
   const matchesAt = createLookahead(`(?<=${sources.join('|')})`);
   return (text) => matchesAt(text, text.length);
 }
-
-/**
- * Returns a fast pre-check for text that is not normalised yet. It passes when text has one of characters
- * or a word that starts with one of wordPrefixes. Full-width and decomposed letters always pass.
- */
-export function createPrecheck(wordPrefixes: string, characters: string): (text: string) => boolean {
-  const characterPattern = new RegExp(`[${characters}\\u0300-\\u0323ａ-ｚ]`);
-  const wordPattern = new RegExp(`\\b(?:${wordPrefixes})`);
-  return (text) => {
-    // On Hermes, lowercasing is several times faster than matching with the i flag.
-    const lowercaseText = text.toLowerCase();
-    return characterPattern.test(lowercaseText) || wordPattern.test(lowercaseText);
-  };
-}
