@@ -25,7 +25,7 @@ export async function extractQuestions(
   const { blocks, keys } = await assembleBlocks(classifiedLines, scaleCheckpoint(checkpoint, 0.55, 0.65));
   const items: Item[] = [];
   await visitInBatches(blocks, scaleCheckpoint(checkpoint, 0.65, 0.85), (block) =>
-    items.push(buildItem(block)),
+    items.push(buildItem(block, items[items.length - 1])),
   );
   return resolveItems(items, keys, scaleCheckpoint(checkpoint, 0.85, 1));
 }

@@ -6,7 +6,7 @@ export type WordTable = Record<string, string>;
 
 /** `Question 4`, `Câu 4:` */
 export const QUESTION_WORDS: WordTable = {
-  en: 'q, qn, que, ques, question, question no, question number, q.no, q no, mcq',
+  en: 'q, qn, que, ques, question, question no, question number, q.no, q no, mcq, new question',
   zh: '题目, 问题, 试题, 題目',
   vi: 'câu, câu hỏi, câu số, cau',
   id: 'soal, soal no, soal nomor, nomor, pertanyaan',
@@ -52,17 +52,18 @@ export const REFERENCE_WORDS: WordTable = {
 
 /** `Explanation: …`, `【解析】…` */
 export const EXPLANATION_LABELS: WordTable = {
-  en: 'explanation, explanations, exp, reason, rationale, solution, sol, feedback, general feedback',
+  en: `explanation, explanations, explanation/reference, exp, reason, rationale, solution, sol, feedback,
+    general feedback`,
   zh: '解析, 答案解析, 试题解析, 题目解析, 参考解析, 答案说明, 说明, 解释, 详解, 分析, 解答, 点评, 詳解',
   vi: 'giải thích, lời giải, lời giải chi tiết, hướng dẫn, hướng dẫn giải',
   id: 'pembahasan, penjelasan, alasan',
 };
 
-/** `Diff: 1`, `Your Answer: C` */
+/** `Diff: 1`, `Your Answer: C`. A word that is also an answer label is metadata unless an answer follows. */
 export const METADATA_LABELS: WordTable = {
   en: `your answer, my answer, selected answer, diff, dif, difficulty, difficulty level, level, pts, points, marks,
     score, ref, page ref, reference, references, obj, objective, learning objective, learning objectives, lo, top,
-    topic, topics, skill, section, chapter, nat, sta, msc, keywords, aacsb, bloom's, bloom’s, blooms,
+    topic, topics, skill, section, chapter, nat, sta, msc, key, keywords, aacsb, bloom's, bloom’s, blooms,
     accessibility, category, type, question type, questionid, question id`,
   zh: `我的答案, 你的答案, 您的答案, 学生答案, 考生答案, 分数, 分值, 得分, 难度, 难易度, 难易程度, 知识点, 考点,
     能力水平, 题号, 题型, 章节, 所属章节, 来源, 出处, 标签, 关键字`,
@@ -81,7 +82,8 @@ export const SCORE_UNITS: WordTable = {
 /** Whole lines that web pages and exam papers add around the questions. */
 export const IGNORED_LINES: WordTable = {
   en: `view answer, show answer, hide answer, discuss, workspace, view answer discuss in forum workspace report,
-    select one, select one or more, options, question text, flag question, end of test, end of paper`,
+    select one, select one or more, options, question text, flag question, end of test, end of paper,
+    answer & explanation, advertisement, not yet answered`,
   zh: '查看答案, 显示答案, 查看解析, 选项, ai讲解',
   vi: 'hết, xem đáp án, hiển thị đáp án',
   id: 'selamat mengerjakan, lihat jawaban',
@@ -109,10 +111,15 @@ export const SINGLE_CHOICE_HEADINGS: WordTable = {
   zh: '单选, 单项选择, 單選',
 };
 
-/** Sections whose questions may have several correct options. */
+export const MULTIPLE_RESPONSE_HEADINGS: WordTable = {
+  en: 'multiple response, multiple select',
+  zh: '多选, 多项选择, 双选, 多選, 複選',
+};
+
+/** Choice sections that do not say how many options are correct. */
 export const CHOICE_HEADINGS: WordTable = {
-  en: 'multiple choice, multiple-choice, multiple response, multiple select, mcq, mcqs',
-  zh: '选择, 多选, 多项选择, 不定项, 不定项选择, 双选, 選擇, 多選, 複選',
+  en: 'multiple choice, multiple-choice, mcq, mcqs',
+  zh: '选择, 不定项, 不定项选择, 選擇',
   vi: 'trắc nghiệm',
   id: 'pilihan ganda',
 };

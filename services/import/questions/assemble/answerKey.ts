@@ -1,13 +1,16 @@
 import type { ClassifiedLine } from '../classify/classifiedLine';
+import { LETTER_WITH_TEXT } from '../classify/fieldLabels';
 import type { Heading, SectionKind } from '../classify/headings';
 import { createKeyEntry, type KeyEntry, matchDigitKeyEntries } from '../classify/keyEntries';
 import { endsWithSlot } from '../text/sentences';
+import { type Chapters, enterChapter } from './block';
 import { isAnswerSequence } from './keyStart';
 import { hasOwnAnswer, hasOwnOptions } from './lookahead';
 
 /** The part of a key in which no number repeats. */
 export interface KeyGroup {
   sectionKind: SectionKind | null;
+  chapters: Chapters;
   entries: Map<number, KeyEntry>;
   /** Lines of answers without numbers. */
   sequenceLines: string[];
@@ -27,6 +30,8 @@ export interface KeyReader {
   pendingCounts: PendingCounts;
   /** The type that the last heading inside the key names. */
   sectionKind: SectionKind | null;
+  /** The chapters that the headings inside the key name. */
+  chapters: Chapters;
   /** The entry that the next line may continue. */
   entry: KeyEntry | null;
   /** True below a heading that the key does not repeat, where new questions are expected. */
@@ -43,10 +48,20 @@ function takePending(counts: PendingCounts, name: number | string): boolean {
   return count > 0;
 }
 
+export function createKeyReader(itemCount: number, pendingCounts: PendingCounts): KeyReader {
+  const key = { itemCount, groups: [] };
+  return { key, pendingCounts, sectionKind: null, chapters: {}, entry: null, isAfterNewHeading: false };
+}
+
 function selectGroup(reader: KeyReader, canExtend: (group: KeyGroup) => boolean): KeyGroup {
   const { groups } = reader.key;
   if (groups.length === 0 || !canExtend(groups[groups.length - 1])) {
-    groups.push({ sectionKind: reader.sectionKind, entries: new Map(), sequenceLines: [] });
+    groups.push({
+      sectionKind: reader.sectionKind,
+      chapters: reader.chapters,
+      entries: new Map(),
+      sequenceLines: [],
+    });
   }
   return groups[groups.length - 1];
 }
@@ -65,7 +80,9 @@ function addEntry(reader: KeyReader, entry: KeyEntry): void {
 export function readKeyHeading(reader: KeyReader, heading: Heading): void {
   reader.sectionKind = heading.sectionKind;
   reader.entry = null;
-  if (!takePending(reader.pendingCounts, heading.signature)) reader.isAfterNewHeading = true;
+  if (takePending(reader.pendingCounts, heading.signature))
+    reader.chapters = enterChapter(reader.chapters, heading);
+  else reader.isAfterNewHeading = true;
 }
 
 /** Reads `3. B. Mars is red`, `3.` above `Answer: B`, a model answer, or a list inside an explanation. */
@@ -74,13 +91,18 @@ function readNumberedLine(reader: KeyReader, lines: ClassifiedLine[], index: num
   const { value, end, style } = line.numbers[0];
   const answerText = line.text.slice(end).trim();
   if (hasOwnOptions(lines, index) || endsWithSlot(line.folded)) return false;
-  if (reader.isAfterNewHeading && answerText !== '') return false;
+  if (reader.isAfterNewHeading && (answerText !== '' || lines[index + 1]?.kind !== 'answer')) return false;
 
   const { entry } = reader;
   const isNextEntry = !entry || value === entry.number + 1 || hasOwnAnswer(lines, index);
   const hasProse = entry !== null && (entry.explanationLines.length > 0 || entry.answerText.length !== 1);
   const isSubQuestion = style === 'parenthesized' && hasProse;
-  if (isNextEntry && !isSubQuestion && reader.pendingCounts.get(value)) {
+  const statesAnswer = answerText === '' || LETTER_WITH_TEXT.test(line.folded.slice(end).trim());
+  if (
+    isNextEntry &&
+    !isSubQuestion &&
+    (statesAnswer ? reader.pendingCounts.has(value) : reader.pendingCounts.get(value))
+  ) {
     addEntry(reader, createKeyEntry(value, answerText));
     return true;
   }

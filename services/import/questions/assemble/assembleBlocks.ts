@@ -7,6 +7,7 @@ import { assertQuestionLimit } from '../questionLimit';
 import {
   addPending,
   type AnswerKey,
+  createKeyReader,
   type KeyReader,
   type PendingCounts,
   readKeyHeading,
@@ -18,6 +19,7 @@ import {
   appendText,
   type Block,
   createBlock,
+  enterChapter,
   isStemEmpty,
   type Section,
 } from './block';
@@ -57,7 +59,10 @@ function startBlock(state: Assembly, line: ClassifiedLine, number: QuestionNumbe
 }
 
 function startSection(state: Assembly, heading: Heading | null): void {
-  state.section = { kind: heading?.sectionKind ?? null };
+  state.section = {
+    kind: heading?.sectionKind ?? null,
+    chapters: enterChapter(state.section.chapters, heading),
+  };
   state.block = null;
   if (!heading) return;
   addPending(state.pendingCounts, heading.signature);
@@ -67,15 +72,8 @@ function startSection(state: Assembly, heading: Heading | null): void {
 /** Opens a key unless one is open. heading is the caption on the key's own line. */
 function startKey(state: Assembly, heading: Heading | null): void {
   if (!state.keyReader) {
-    const key: AnswerKey = { itemCount: state.blocks.length, groups: [] };
-    state.keys.push(key);
-    state.keyReader = {
-      key,
-      pendingCounts: state.pendingCounts,
-      sectionKind: null,
-      entry: null,
-      isAfterNewHeading: false,
-    };
+    state.keyReader = createKeyReader(state.blocks.length, state.pendingCounts);
+    state.keys.push(state.keyReader.key);
     state.block = null;
   }
   state.pendingCounts = new Map();
@@ -113,7 +111,7 @@ function addText(state: Assembly, index: number): void {
   const line = lines[index];
   const number = findStartNumber(lines, index, block, state.lastNumber);
   const isPlain = line.kind !== 'numbered';
-  if (number || (isPlain && startsUnnumberedItem(lines, index, block))) {
+  if (number || (isPlain && startsUnnumberedItem(lines, index, block, state.section))) {
     startBlock(state, line, number);
   } else if (block && isPlain && isSectionTitle(lines, index, block)) {
     startSection(state, null);
@@ -150,7 +148,7 @@ export async function assembleBlocks(lines: ClassifiedLine[], checkpoint: Checkp
     lines,
     blocks: [],
     keys: [],
-    section: { kind: null },
+    section: { kind: null, chapters: {} },
     block: null,
     keyReader: null,
     lastNumber: null,

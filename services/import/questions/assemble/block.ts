@@ -1,14 +1,20 @@
+import { MAX_OPTION_COUNT } from '@/constants/limits';
+
 import type { ClassifiedLine } from '../classify/classifiedLine';
-import type { SectionKind } from '../classify/headings';
+import type { Heading, SectionKind } from '../classify/headings';
 import type { OptionLabel } from '../classify/optionLabels';
 import { matchQuestionNumbers, type QuestionNumber } from '../classify/questionNumbers';
 import { parseAnswerValue } from '../text/answerValue';
 import { foldText } from '../text/foldText';
-import { cleanStem } from './cleanStem';
+import { cleanStem, isScore } from './cleanStem';
+
+/** The signature of the enclosing chapter at each level: `{ paper: 'paper2', part: 'partb' }` */
+export type Chapters = Readonly<Record<string, string>>;
 
 /** The items below one heading share one Section object. */
 export interface Section {
   kind: SectionKind | null;
+  chapters: Chapters;
 }
 
 /** The lines of one item, before its options are split. */
@@ -26,6 +32,10 @@ export interface Block {
   lastLabel: OptionLabel | null;
   /** The last number of a list inside the current part. */
   nestedNumber: QuestionNumber | null;
+}
+
+export function enterChapter(chapters: Chapters, heading: Heading | null): Chapters {
+  return heading?.chapterLevel ? { ...chapters, [heading.chapterLevel]: heading.signature } : chapters;
 }
 
 function enterPart(block: Block, part: Block['part']): void {
@@ -62,14 +72,10 @@ export function createBlock(line: ClassifiedLine, number: QuestionNumber | null,
 
 /** Appends an answer, an explanation or metadata. */
 export function appendField(block: Block, line: ClassifiedLine): void {
-  // After the answer, `KEY: orbit` lists keywords.
-  const isKeywordList =
-    line.kind === 'answer' &&
-    block.part === 'metadata' &&
-    block.answerTexts.length > 0 &&
-    !parseAnswerValue(foldText(line.fieldValue));
-  if (line.kind === 'metadata' || isKeywordList) {
-    if (block.part !== 'stem') enterPart(block, 'metadata');
+  if (line.kind === 'metadata') {
+    // Metadata may interrupt a stem, unless its value is on the next line.
+    if (block.part !== 'stem' || (line.fieldValue === '' && !isStemEmpty(block)))
+      enterPart(block, 'metadata');
     return;
   }
   enterPart(block, line.kind === 'answer' ? 'answer' : 'explanation');
@@ -80,6 +86,13 @@ export function appendField(block: Block, line: ClassifiedLine): void {
   }
 }
 
+/** Several correct options may each have a line: `A` above `C`, or `A. Mars` above `C. Venus`. */
+function continuesAnswer(answerText: string, line: ClassifiedLine): boolean {
+  if (answerText.split('\n').length >= MAX_OPTION_COUNT) return false;
+  if (parseAnswerValue(line.folded)?.kind === 'letters') return true;
+  return line.kind === 'option' && !parseAnswerValue(foldText(answerText));
+}
+
 /** Appends a line to the current part. Text below a complete answer is its explanation. */
 export function appendText(block: Block, line: ClassifiedLine): void {
   if (block.part === 'stem' || block.part === 'options') {
@@ -88,8 +101,10 @@ export function appendText(block: Block, line: ClassifiedLine): void {
     block.explanationLines.push(line.text);
   } else if (block.part === 'answer') {
     const lastIndex = block.answerTexts.length - 1;
-    if (block.answerTexts[lastIndex] === '') block.answerTexts[lastIndex] = line.text.trim();
-    else block.explanationLines.push(line.text);
+    const answerText = block.answerTexts[lastIndex];
+    if ((block.explanationLines.length === 0 && continuesAnswer(answerText, line)) || answerText === '')
+      block.answerTexts[lastIndex] = `${answerText}\n${line.text}`.trim();
+    else if (!isScore(line.folded)) block.explanationLines.push(line.text);
   }
 }
 

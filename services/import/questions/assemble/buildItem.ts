@@ -1,9 +1,13 @@
 import { IMAGE_PLACEHOLDER } from '@/constants/question';
 
 import type { SectionKind } from '../classify/headings';
+import { findOptionLabels } from '../classify/optionLabels';
 import { findLayout } from '../options/findLayout';
 import type { OptionLayout } from '../options/layout';
 import { type ItemOption, sliceLines, splitOptions } from '../options/splitOptions';
+import { parseAnswerValue } from '../text/answerValue';
+import { measureBullet } from '../text/characters';
+import { foldText } from '../text/foldText';
 import type { Block, Section } from './block';
 import { cleanStem, removeFinalScore, removeTruthChoices } from './cleanStem';
 
@@ -13,6 +17,8 @@ export interface Item {
   section: Section;
   /** The type that the item's tag or its section's heading names. */
   kind: SectionKind | null;
+  /** The stem and the options as typed, for "Left out". */
+  fullText: string;
   stem: string;
   options: ItemOption[];
   labelKind: OptionLayout['labelKind'];
@@ -27,21 +33,53 @@ export interface Item {
 /** The `____` or `( )` that a paper prints before the number */
 const EMPTY_SLOT = /^[\s_()]*$/;
 
+/** The slot of `Venus   [B]` or `Venus ( B )`, when it is the option's only pair of brackets */
+const SLOT_AFTER_OPTION = /^[^()[\]]+((?:(?<=\s\s|\t)[([]|[([](?=\s+[A-H]))[\sA-H]{1,20}[)\]])$/;
+
 function readStem({ bodyLines, number }: Block, layout: OptionLayout | null): string {
   const firstOption = layout?.starts[0];
   const lastIndex = firstOption?.lineIndex ?? bodyLines.length - 1;
   const text = sliceLines(bodyLines, 0, number?.end ?? 0, lastIndex, firstOption?.start ?? Infinity);
-  if (!number?.start || EMPTY_SLOT.test(bodyLines[0].folded.slice(0, number.start))) return text;
+  if (!number) return text.slice(measureBullet(text));
+  const prefix = bodyLines[0].folded.slice(0, number.start);
+  if (EMPTY_SLOT.test(prefix)) return text;
+  // The answer of `B 4. Which …` moves into the stem, where the parentheses source finds it.
+  if (parseAnswerValue(prefix)) return `( ${prefix.replace(/[\s_()]/g, '')} ) ${text}`;
   return bodyLines[0].text.slice(0, number.start) + text;
 }
 
-export function buildItem(block: Block): Item {
+/** Moves what belongs to the whole question from the end of the options to the stem. */
+function moveTailToStem(item: Item): void {
+  const lastOption = item.options[item.options.length - 1];
+  lastOption.text = removeFinalScore(lastOption.text);
+  const slot = SLOT_AFTER_OPTION.exec(foldText(lastOption.text))?.[1];
+  if (slot && !/[)\]）】]$/.test(item.options[0].text)) {
+    item.stem += ` ${lastOption.text.slice(-slot.length)}`;
+    lastOption.text = lastOption.text.slice(0, -slot.length).trimEnd();
+  }
+  if (item.trailingTexts[0] === IMAGE_PLACEHOLDER) item.stem += `\n${item.trailingTexts.shift()}`;
+}
+
+/** An item with fewer options than the one before may hide one in its last option or in the line below. */
+function mayHideOption({ options, trailingTexts }: Item, previousItem: Item | undefined): boolean {
+  if (options.length + 1 !== previousItem?.options.length) return false;
+  const lastText = foldText(options[options.length - 1].text);
+  const hasNextLetter = findOptionLabels(lastText).some(
+    (label) => label.letterIndex === options.length && label.end < lastText.length,
+  );
+  const isOnlyMultiLine = options.findIndex(({ text }) => text.includes('\n')) === options.length - 1;
+  return hasNextLetter || isOnlyMultiLine || trailingTexts.some((text) => !parseAnswerValue(foldText(text)));
+}
+
+export function buildItem(block: Block, previousItem: Item | undefined): Item {
   const layout = findLayout(block);
   const { stem, taggedKind } = cleanStem(readStem(block, layout));
+  const kind = taggedKind ?? block.section.kind;
   const item: Item = {
     number: block.number?.value ?? null,
     section: block.section,
-    kind: taggedKind ?? block.section.kind,
+    kind,
+    fullText: layout ? readStem(block, null) : stem,
     stem: layout ? stem : removeTruthChoices(stem),
     options: [],
     labelKind: layout?.labelKind ?? 'none',
@@ -53,11 +91,10 @@ export function buildItem(block: Block): Item {
   if (!layout) return item;
 
   const { options, trailingLines } = splitOptions(block.bodyLines, layout.starts);
-  const lastOption = options[options.length - 1];
-  lastOption.text = removeFinalScore(lastOption.text);
+
   item.options = options;
   item.trailingTexts = trailingLines.map((line) => line.text.trim());
-  // A picture directly below the options illustrates the question.
-  if (item.trailingTexts[0] === IMAGE_PLACEHOLDER) item.stem += `\n${item.trailingTexts.shift()}`;
+  moveTailToStem(item);
+  item.hasIrregularOptions ||= mayHideOption(item, previousItem);
   return item;
 }

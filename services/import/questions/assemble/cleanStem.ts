@@ -23,6 +23,11 @@ function removeSuffix(text: string, pattern: RegExp): string {
   return (text.slice(0, -AFFIX_LENGTH) + text.slice(-AFFIX_LENGTH).replace(pattern, '')).trimEnd();
 }
 
+/** True for a line that holds only a score: `5分` */
+export function isScore(folded: string): boolean {
+  return removeFinalScore(`(${folded.trim()})`) === '';
+}
+
 export function removeFinalScore(text: string): string {
   return removeSuffix(text, FINAL_SCORE);
 }

@@ -1,6 +1,7 @@
 import { MAX_OPTION_COUNT } from '@/constants/limits';
 
 import type { ClassifiedLine } from '../classify/classifiedLine';
+import { matchTypeTag } from '../classify/headings';
 import type { QuestionNumber } from '../classify/questionNumbers';
 import { endsSentence, endsWithSlot, endsWithTruthMark, isQuestionLike } from '../text/sentences';
 import { type Block, getLastBodyLine, isStemEmpty } from './block';
@@ -29,7 +30,7 @@ function isTentativeStart(
     if (endsWithSlot(lastText)) return isSameStyle || !hasOwnOptions(lines, index);
     return isSameStyle && (endsSentence(lastText) || Boolean(previous?.isTentative));
   }
-  if (step === 1 && isSameStyle) return true;
+  if (step === 1 && (isSameStyle || matchTypeTag(lines[index + 1]?.folded ?? ''))) return true;
   const isPlausible =
     step === 1 || number.value === 1 || (isSameStyle && step >= 0 && step <= MAX_NUMBER_GAP);
   return isPlausible && (isQuestion(lines, index) || (!block && lines[index + 1]?.numbers.length > 0));
@@ -46,8 +47,10 @@ function continuesNestedList(
   const following = findNextNumber(lines, run.lastIndex);
   if (block.part !== 'stem' && isQuestion(lines, index)) return false;
   if (following?.value === number.value) return true;
-  const isLastQuestion = following?.value !== run.lastValue + 1 && following?.value !== 1;
-  return block.part === 'stem' && isLastQuestion && !isQuestionLike(lines[index].folded);
+  if (block.part !== 'stem' || following?.value === run.lastValue + 1 || isQuestionLike(lines[index].folded))
+    return false;
+  // A 1 directly after the run starts the list inside the next question.
+  return following?.value !== 1 || hasOwnOptions(lines, run.lastIndex) || hasOwnAnswer(lines, run.lastIndex);
 }
 
 /** Settles a number that is not the expected one: a restart or a gap, or a list inside the item. */

@@ -1,8 +1,15 @@
 import type { ClassifiedLine } from '../classify/classifiedLine';
 import { haveSameStyle } from '../classify/optionLabels';
 import { parseAnswerValue } from '../text/answerValue';
-import { endsWithSlot, endsWithTruthMark, isQuestionLike, isTitleLike, isWrapped } from '../text/sentences';
-import { type Block, getLastBodyLine } from './block';
+import {
+  endsSentence,
+  endsWithSlot,
+  endsWithTruthMark,
+  isQuestionLike,
+  isTitleLike,
+  isWrapped,
+} from '../text/sentences';
+import { type Block, getLastBodyLine, type Section } from './block';
 import {
   findNextNumber,
   findStructure,
@@ -62,13 +69,34 @@ function isFirstStemLine(lines: ClassifiedLine[], index: number, block: Block | 
   return block.part !== 'explanation' && !isWrapped(lines[index - 1].folded);
 }
 
+/** In a true/false, fill-in or essay section without numbers, each paragraph is an item. */
+function startsListedItem(
+  lines: ClassifiedLine[],
+  index: number,
+  block: Block | null,
+  { kind }: Section,
+): boolean {
+  if (kind !== 'truefalse' && kind !== 'freeText') return false;
+  if (block && (block.number || block.part !== 'stem' || lines[index].breakBefore === 'soft')) return false;
+  const next = getNextStructure(lines, index);
+  const isUnstructured = (!next || next.kind === 'heading') && !lines[index + 1]?.numbers.length;
+  return isUnstructured && (endsSentence(lines[index].folded) || isQuestionLike(lines[index].folded));
+}
+
 /** True when the plain text at index is the first line of a question without a number. */
-export function startsUnnumberedItem(lines: ClassifiedLine[], index: number, block: Block | null): boolean {
+export function startsUnnumberedItem(
+  lines: ClassifiedLine[],
+  index: number,
+  block: Block | null,
+  section: Section,
+): boolean {
   const { folded } = lines[index];
   if (block?.part === 'stem') {
     const lastText = getLastBodyLine(block).folded;
-    const isNextStatement = !block.number && endsWithSlot(lastText) && endsWithSlot(folded);
-    if (!isNextStatement && !endsWithTruthMark(lastText)) return false;
+    const isStatementComplete = block.number
+      ? endsWithTruthMark(lastText) && endsWithSlot(folded)
+      : endsWithTruthMark(lastText) || (endsWithSlot(lastText) && endsWithSlot(folded));
+    if (!isStatementComplete) return startsListedItem(lines, index, block, section);
   }
   if (block?.part === 'answer' && block.answerTexts.includes('')) return false;
   if (parseAnswerValue(folded)) return false;
@@ -81,5 +109,7 @@ export function startsUnnumberedItem(lines: ClassifiedLine[], index: number, blo
   }
   if (endsWithSlot(folded))
     return folded.trim().lastIndexOf('(') > 0 && !(block?.number && block.part === 'explanation');
-  return !block?.number && introducesStatements(lines, index);
+  return (
+    !block?.number && (introducesStatements(lines, index) || startsListedItem(lines, index, block, section))
+  );
 }

@@ -1,7 +1,8 @@
 import type { Line } from '../lines/line';
-import type { FieldKind } from './fieldLabels';
+
 import type { Heading } from './headings';
 import type { KeyEntry } from './keyEntries';
+import type { FieldKind } from './labelWords';
 import type { OptionLabel } from './optionLabels';
 import type { QuestionNumber } from './questionNumbers';
 

@@ -1,10 +1,13 @@
+import { MAX_OPTION_COUNT } from '@/constants/limits';
+
 import { type Line, sliceLine } from '../lines/line';
 import { createWordPattern } from '../text/words';
 import { IGNORED_LINES } from '../vocabulary';
 import { type ClassifiedLine, createClassifiedLine } from './classifiedLine';
-import { type FieldLabel, findFieldLabels } from './fieldLabels';
+import { findFieldLabels } from './fieldLabels';
 import { isKeyHeading, matchHeading } from './headings';
 import { matchKeyEntries, MIN_CERTAIN_ENTRY_COUNT } from './keyEntries';
+import type { FieldLabel } from './labelWords';
 import { findOptionLabels, isMemberAccess, SEPARATION } from './optionLabels';
 import { matchQuestionNumbers } from './questionNumbers';
 
@@ -35,7 +38,8 @@ function classifyContent(line: Line, folded: string): ClassifiedLine {
   const classified = createClassifiedLine(line, folded, 'text');
   classified.labels = findOptionLabels(folded);
   const label = classified.labels[0];
-  const startsWithLabel = label?.separation === SEPARATION.lineStart && label.isPunctuated;
+  const startsWithLabel =
+    label?.separation === SEPARATION.lineStart && label.isPunctuated && label.letterIndex < MAX_OPTION_COUNT;
   // `(B) 4. Which …` has its answer before the number.
   if (!startsWithLabel || label.delimiter === '()') classified.numbers = matchQuestionNumbers(folded);
   const number = classified.numbers[0];
@@ -66,7 +70,9 @@ function classifyField(line: Line, folded: string, label: FieldLabel, end: numbe
     /^[([][^\]]*$/.test(folded.slice(label.start, label.end)) && /[)\]]$/.test(classified.folded);
   classified.fieldValue = isEnclosed ? value.slice(0, -1) : value;
   classified.isKeyHeading =
-    label.kind !== 'metadata' && value.length !== 1 && isKeyHeading(classified.folded);
+    (label.kind !== 'metadata' || label.isAlsoMetadata === true) &&
+    value.length !== 1 &&
+    isKeyHeading(classified.folded);
   return classified;
 }
 

@@ -3,7 +3,7 @@ import { endsWithSlot } from '../text/sentences';
 
 const CONTEXT_LENGTH = 400;
 /** The delimiter and the start of a stem after a number */
-const STEM_START = /^ ?[.、] ?[^\d\s].{3}/;
+const STEM_START = /^ ?[.、)] ?[^\d\s].{3}/;
 /** The last option of a list: `D. Mars ` */
 const LAST_OPTION = /(?:^|[^A-Za-z])[B-H] ?[.、)] ?\S/;
 /** The value of an answer label: `: B ` */
@@ -20,11 +20,13 @@ export function findEmbeddedQuestion(folded: string, expectedNumber: number, nex
   for (let index = folded.indexOf(digits, 4); index !== -1; index = folded.indexOf(digits, index + 1)) {
     const after = folded.slice(index + digits.length, index + CONTEXT_LENGTH);
     if (isDigit(folded[index - 1]) || !STEM_START.test(after)) continue;
-    const before = folded.slice(Math.max(0, index - CONTEXT_LENGTH), index).trim();
+    const start = folded[index - 1] === '(' ? index - 1 : index;
+    if (start === index && after[0] === ')' && folded[index - 1] !== ' ') continue;
+    const before = folded.slice(Math.max(0, start - CONTEXT_LENGTH), start).trim();
     const isAfterStatement = endsWithSlot(before) && before.lastIndexOf('(') > 3;
-    if (isAfterStatement || FINAL_ANSWER.test(before)) return index;
+    if (isAfterStatement || FINAL_ANSWER.test(before)) return start;
     if (LAST_OPTION.test(before) && (FIRST_OPTION.test(after) || LEADING_FIRST_OPTION.test(nextText)))
-      return index;
+      return start;
   }
   return -1;
 }

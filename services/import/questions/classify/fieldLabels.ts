@@ -1,23 +1,9 @@
 import { parseAnswerValue } from '../text/answerValue';
 import { hasGapBefore, isCasedLetter, isOneOf, skipSpacesBackward } from '../text/characters';
-import { createWordMap, createWordPattern } from '../text/words';
-import { ANSWER_LABELS, ANSWER_PREFIXES, EXPLANATION_LABELS, METADATA_LABELS } from '../vocabulary';
+import { createWordPattern } from '../text/words';
+import { ANSWER_LABELS, ANSWER_PREFIXES, EXPLANATION_LABELS } from '../vocabulary';
+import { type FieldLabel, readLabelBefore } from './labelWords';
 
-export type FieldKind = 'answer' | 'explanation' | 'metadata';
-
-/** The label, with its brackets and its colon, occupies folded.slice(start, end). */
-export interface FieldLabel {
-  kind: FieldKind;
-  start: number;
-  end: number;
-}
-
-const FIELD_KINDS = createWordMap<FieldKind>({
-  metadata: METADATA_LABELS,
-  explanation: EXPLANATION_LABELS,
-  answer: ANSWER_LABELS,
-});
-const MAX_WORD_LENGTH = Math.max(...Array.from(FIELD_KINDS.keys(), (word) => word.length));
 /** The end of `Answer:`, `Ans:-`, `[答案]`, `Kunci =` */
 const LABEL_END = /\] ?:?|:(?:-(?!\d))?|=/g;
 /** A label without a colon: `答案B`, `Ans. b`, `Answer - B`, `The answer is: B` */
@@ -26,31 +12,15 @@ const UNPUNCTUATED_ANSWER = new RegExp(
   'i',
 );
 /** The start of `B. Venus` or `(b) Venus` */
-const LETTER_WITH_TEXT = /^\(?[A-Ha-h][.)、,。]/;
-/** A label on its own line: `Explanation` */
-const UNPUNCTUATED_EXPLANATION = new RegExp(`^\\s*${createWordPattern(EXPLANATION_LABELS)}$`, 'i');
+export const LETTER_WITH_TEXT = /^\(?[A-Ha-h][.)、,。]/;
+/** `Explanation` on its own line, or `Sol. …` */
+const UNPUNCTUATED_EXPLANATION = new RegExp(`^\\s*${createWordPattern(EXPLANATION_LABELS)}(?:$|\\. )`, 'i');
 /** Text before a label that is only indentation, a bullet or an opening bracket */
 const DECORATION = /^[\s•●*#=>→⇒✅✔([-]*$/;
+/** The label of `B.  Solution: a mixture` */
+const OPTION_LABEL = /^\s*\(?[A-Ha-h][.)、]?\s*$/;
 /** The options after `Choose the correct answer:` */
 const OPTION_RUN = /^\(?A[.)、].*B[.)、]/i;
-
-/** Returns the longest label word that ends at punctuationStart. */
-function readLabelBefore(folded: string, punctuationStart: number, end: number): FieldLabel | null {
-  let wordEnd = skipSpacesBackward(folded, punctuationStart);
-  if (folded[wordEnd - 1] === '.') wordEnd -= 1;
-  let isInsideWord = isCasedLetter(folded.charAt(wordEnd - MAX_WORD_LENGTH - 1));
-  for (let start = Math.max(0, wordEnd - MAX_WORD_LENGTH); start < wordEnd; start += 1) {
-    const isLetter = isCasedLetter(folded[start]);
-    const kind =
-      isInsideWord && isLetter ? null : FIELD_KINDS.get(folded.slice(start, wordEnd).toLowerCase());
-    isInsideWord = isLetter;
-    if (!kind) continue;
-    const isBracketed = isOneOf(folded.charAt(start - 1), '[(');
-    if (folded[punctuationStart] === ']' && !isBracketed) return null;
-    return { kind, start: isBracketed ? start - 1 : start, end };
-  }
-  return null;
-}
 
 function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | null {
   const match = UNPUNCTUATED_ANSWER.exec(folded);
@@ -62,7 +32,11 @@ function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | 
     const isAnswer = hasDelimiter || parseAnswerValue(value) !== null || LETTER_WITH_TEXT.test(value);
     if (isAnswer && !isInsideWord) return { kind: 'answer', start: 0, end };
   }
-  return UNPUNCTUATED_EXPLANATION.test(folded) ? { kind: 'explanation', start: 0, end: folded.length } : null;
+  const explanation = UNPUNCTUATED_EXPLANATION.exec(folded)?.[0];
+  // In lower case, `solution.` is the wrapped end of a sentence.
+  return explanation && !/^\s*[a-z]/.test(explanation)
+    ? { kind: 'explanation', start: 0, end: explanation.length }
+    : null;
 }
 
 /** Tells a label from the same word in a sentence, such as `Give the reason: …`. */
@@ -82,6 +56,8 @@ function isField(
   if (label.start === 0 || folded[label.start] === '[') return true;
   if (label.kind === 'answer' && parseAnswerValue(value)) return true;
   if (previous && previous.kind !== 'explanation') return true;
+
+  if (OPTION_LABEL.test(folded.slice(0, label.start))) return false;
 
   const isAfterGap = hasGapBefore(folded, label.start);
   const previousCharacter = folded.charAt(skipSpacesBackward(folded, label.start) - 1);
@@ -109,6 +85,8 @@ export function findFieldLabels(folded: string): FieldLabel[] {
   if (leadingLabel) labels.push(leadingLabel);
   candidates.forEach((label, index) => {
     const value = folded.slice(label.end, candidates[index + 1]?.start).trim();
+    if (label.isAlsoMetadata && !parseAnswerValue(value) && !LETTER_WITH_TEXT.test(value))
+      label.kind = 'metadata';
     if (isField(folded, label, value, labels[labels.length - 1])) labels.push(label);
   });
   return labels;

@@ -3,13 +3,15 @@ import { endsSentence, endsWithSlot } from '../text/sentences';
 import { createWordMap, createWordPattern, listWords } from '../text/words';
 import * as vocabulary from '../vocabulary';
 
-export type SectionKind = 'single' | 'choice' | 'truefalse' | 'freeText' | 'notes';
+export type SectionKind = 'single' | 'multiple' | 'choice' | 'truefalse' | 'freeText' | 'notes';
 
 export interface Heading {
   /** null when the heading names no question type. */
   sectionKind: SectionKind | null;
   /** Equal for a heading and its repetition inside an answer key. */
   signature: string;
+  /** The signature without its numeral, such as 'unit' for `Unit II`. null unless the heading is a chapter. */
+  chapterLevel: string | null;
   /** True when the line could also be an element of a list inside a stem or an explanation. */
   isTentative: boolean;
 }
@@ -18,6 +20,7 @@ const MAX_HEADING_LENGTH = 200;
 const MAX_KEY_HEADING_LENGTH = 60;
 const TYPE_TABLES = {
   single: vocabulary.SINGLE_CHOICE_HEADINGS,
+  multiple: vocabulary.MULTIPLE_RESPONSE_HEADINGS,
   choice: vocabulary.CHOICE_HEADINGS,
   truefalse: vocabulary.TRUE_FALSE_HEADINGS,
   freeText: vocabulary.FREE_TEXT_HEADINGS,
@@ -33,14 +36,17 @@ const DECORATION = /^[\s\-—=*#•●■◆★]+/;
 /** `第三章`, `Unit II`, `Part B`, `试卷(二)` */
 const CHAPTER_ORDINAL = new RegExp(
   `^(?:第 ?(?:${CHINESE_NUMERAL}|\\d{1,3}|[IⅠ-Ⅻ]{1,3}) ?(?:[章节篇套卷讲课]|部分|单元)|` +
-    `${createWordPattern(vocabulary.CHAPTER_WORDS)}(?:[ \\-–#(]{0,3}(?:\\d{1,3}|${CHINESE_NUMERAL})\\)?|` +
+    `${createWordPattern(vocabulary.CHAPTER_WORDS)}(?:[ \\-–#]{0,3}\\d{1,3}| ?\\(?${CHINESE_NUMERAL}\\)?|` +
     `[ \\-–]{1,3}(?:[IVX]{1,5}|[A-H]|one|two|three|four|five|six)(?=$|[\\s.:,(\\-–—])))`,
   'i',
 );
+/** The numeral of a chapter ordinal */
+const NUMERAL = new RegExp(`\\d+|${CHINESE_NUMERAL}|[ \\-–][a-z]+$`);
+const ORDINAL_PUNCTUATION = /[ \-–#()]/g;
 /** `二、`, `(二)`, `II.` */
 const LIST_ORDINAL = new RegExp(`^(?:\\(?${CHINESE_NUMERAL} ?[、.,:) ]|[IVX]{1,4} ?[.、)/]|[Ⅰ-Ⅻ])`);
-/** `B.` or `5.`, which more often label an option or a question */
-const LABEL_ORDINAL = /^(?:[A-H]|\d{1,2}) ?[.、)]/;
+/** `B.`, `5.` or `1.2`, which more often label an option or a question */
+const LABEL_ORDINAL = /^(?:\d{1,2}\.\d{1,2}|(?:[A-H]|\d{1,2}) ?[.、)])/;
 /** `Essay`, `多选题 (每题2分)`, `True/False: mark each statement` */
 const TYPE_TITLE = new RegExp(`^[\\s.、:\\-–—]*${TYPE}(?:$|\\s*[(:,.。/\\-–—=*\\d共]|\\s[^a-z]|\\s\\s)`, 'i');
 /** A type with a qualifier, which counts only after an ordinal: `算法设计题` */
@@ -69,7 +75,7 @@ const KEY_HEADING = new RegExp(
 
 function createTypeHeading(match: RegExpExecArray | null, isTentative: boolean): Heading | null {
   const sectionKind = match && SECTION_KINDS.get(match[1].toLowerCase());
-  return sectionKind ? { sectionKind, signature: sectionKind, isTentative } : null;
+  return sectionKind ? { sectionKind, signature: sectionKind, chapterLevel: null, isTentative } : null;
 }
 
 /** Matches a question type in brackets at the start of folded. */
@@ -87,7 +93,9 @@ function matchOrdinalHeading(title: string, ordinal: string, isTentative: boolea
   );
   if (typeHeading) return typeHeading;
   if (endsSentence(title) || SENTENCE_CONTINUATION.test(rest)) return null;
-  return { sectionKind: null, signature: ordinal.toLowerCase().replaceAll(' ', ''), isTentative };
+  const signature = ordinal.toLowerCase().replace(ORDINAL_PUNCTUATION, '');
+  const level = ordinal.toLowerCase().replace(NUMERAL, '').replace(ORDINAL_PUNCTUATION, '');
+  return { sectionKind: null, signature, chapterLevel: isTentative ? null : level, isTentative };
 }
 
 export function matchHeading(folded: string): Heading | null {

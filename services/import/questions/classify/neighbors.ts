@@ -5,7 +5,7 @@ import { haveSameStyle, isAtTextBoundary, type OptionLabel, SEPARATION } from '.
 /** Only the first labels of a line are tried as the start of its options, which bounds the work per line. */
 const MAX_OPENING_CANDIDATES = 30;
 
-export function getLeadingLabel(line: ClassifiedLine | undefined): OptionLabel | null {
+function getLeadingLabel(line: ClassifiedLine | undefined): OptionLabel | null {
   const label = line?.labels[0];
   return label?.separation === SEPARATION.lineStart ? label : null;
 }
@@ -31,9 +31,19 @@ function startsSequence(
   return last.letterIndex >= (isAtBoundary && (labelA.isPunctuated || isLeading) ? 1 : 2);
 }
 
+/** Below a label on its own line, `3` or `Essay` is the option's text. */
+function markOptionText(line: ClassifiedLine, previous: ClassifiedLine | undefined): void {
+  if (previous?.kind !== 'option' || previous.labels[0].end < previous.folded.length) return;
+  if (line.kind !== 'text' && line.kind !== 'heading') return;
+  line.kind = 'text';
+  line.numbers = [];
+  line.keyEntries = [];
+}
+
 /** Sets openingLabel, and promotes a line such as `B蓝` to an option when its neighbours form a sequence. */
 export function markOptions(lines: ClassifiedLine[], index: number): void {
   const line = lines[index];
+  markOptionText(line, lines[index - 1]);
   if (line.labels.length === 0 || line.kind === 'key' || line.kind === 'heading') return;
   const leadingLabel = getLeadingLabel(line);
   if (line.kind === 'option') {

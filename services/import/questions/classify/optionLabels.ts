@@ -1,5 +1,6 @@
 import { getLetterIndex } from '../text/answerValue';
 import {
+  BULLETS,
   hasGapBefore,
   isCasedLetter,
   isDigit,
@@ -40,9 +41,19 @@ export interface OptionLabel {
 const CANDIDATE_LETTER = /[A-H](?![A-Za-z])|\b(?:[a-h](?![A-Za-z])|[IJij](?=[.、)]))/g;
 const PUNCTUATED_DELIMITERS = '.、)';
 const OTHER_DELIMITERS = ':,。_·-–/';
-const BULLETS = ' \t*•●○◯◦·▪■□☐-–\uf0b7\uf0a7';
+/** After a variable: `a = 1;` */
+const OPERATORS = '=+*<>[;';
+const LINE_DECORATION = ` \t*-–${BULLETS}`;
+const ABBREVIATION = /^ [A-Za-z]\.[A-Za-z]\.$/;
 /** `b.run()` and `e.g.` */
 const MEMBER_ACCESS = /^[a-j]\.[A-Za-z_]\w{0,40} ?[(.=]/;
+
+/** True for either letter of `500 B.C.` */
+function isInAbbreviation(folded: string, letterPosition: number): boolean {
+  return [letterPosition - 1, letterPosition - 3].some(
+    (start) => start >= 0 && ABBREVIATION.test(folded.slice(start, start + 5)),
+  );
+}
 
 function getSeparation(folded: string, start: number): number {
   const previous = folded.charAt(start - 1);
@@ -72,8 +83,10 @@ function readLabel(folded: string, letterPosition: number, contentStart: number)
     const isMinusSign = isOneOf(next, '-–') && isDigit(folded.charAt(delimiterPosition + 1));
     if (!isMinusSign) delimiter = next;
   }
+  if (delimiter === '' && isOneOf(next, OPERATORS)) return null;
   const isUpperCase = folded[letterPosition] < 'a';
   const isPunctuated = delimiter !== '' && !OTHER_DELIMITERS.includes(delimiter);
+  if (separation < SEPARATION.gap && next === '.' && isInAbbreviation(folded, letterPosition)) return null;
   if (separation === SEPARATION.none && (!isPunctuated || !isUpperCase)) return null;
   if (separation < SEPARATION.gap && !isPunctuated && !isUpperCase) return null;
   return {
@@ -92,7 +105,7 @@ function readLabel(folded: string, letterPosition: number, contentStart: number)
 export function findOptionLabels(folded: string): OptionLabel[] {
   const labels: OptionLabel[] = [];
   let contentStart = 0;
-  while (isOneOf(folded.charAt(contentStart), BULLETS)) contentStart += 1;
+  while (isOneOf(folded.charAt(contentStart), LINE_DECORATION)) contentStart += 1;
   CANDIDATE_LETTER.lastIndex = contentStart;
   while (CANDIDATE_LETTER.test(folded)) {
     const label = readLabel(folded, CANDIDATE_LETTER.lastIndex - 1, contentStart);

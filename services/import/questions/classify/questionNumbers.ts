@@ -47,9 +47,11 @@ const NUMBER_PATTERNS: NumberPattern[] = [
   { pattern: /^(\d{1,5})(?: ?[,。\-–/](?!\d)|(?![\d.,:%a-z-]))/, style: 'bare', isTentative: true },
 ];
 
-/** Before the number: the slot of `( B ) 4.` or `____ 4.`, which stays in the stem */
-const LEADING_SLOT =
-  /^(?:\(\s{0,12}[A-Ha-hTF√×✓✗╳对错]{0,8}\s{0,12}\)|_{1,12} ?[A-Ha-hTF]? ?_{1,12})\s*(?=\d{1,5} ?[.、)])/;
+/** Before the number: the slot or the answer of `( B ) 4.`, `____ 4.` or `B 4.` */
+const MARK = '[A-Ha-hTXO○√×✓✗╳对错]';
+const LEADING_SLOT = new RegExp(
+  `^(?:\\(\\s{0,12}${MARK}{0,8}\\s{0,12}\\)|_{1,12} ?${MARK}? ?_{1,12}|[A-HT√×]{1,5}(?=\\s|\\d+、))\\s*(?=\\d{1,5} ?[.、)] ?\\D.{3})`,
+);
 /** Before the number: indentation, a bullet, or the ordinal of `(二)1.` */
 const LEADING_DECORATION = /^[\s•●·*#]*(?:\([一二三四五六七八九十]\) ?(?=\d{1,5}[.、]))?/;
 /** A digit near the start of the line, as a quick first test */

@@ -1,6 +1,7 @@
 import type { Checkpoint } from '../../checkpoint';
 import type { Paragraph } from '../../paragraph';
 import { visitInBatches } from '../batches';
+import { parseAnswerValue } from '../text/answerValue';
 import { foldText } from '../text/foldText';
 import { findColumnLabels } from './columnLabels';
 import { shiftRanges } from './line';
@@ -44,18 +45,21 @@ function trimCell(cell: Cell): Cell {
   return paragraphs.length > 0 ? paragraphs : [cell[0]];
 }
 
-function joinLabelCells(cells: Cell[], texts: string[]): Paragraph[] {
-  const joinedCells: Cell[] = [];
-  for (let index = 0; index < cells.length; index += 1) {
-    if (LABEL_CELL.test(texts[index]) && texts[index + 1]) {
-      const nextCell = cells[index + 1];
-      joinedCells.push([joinParagraphs(cells[index][0], nextCell[0])], nextCell.slice(1));
-      index += 1;
-    } else if (texts[index] !== '') {
-      joinedCells.push(cells[index]);
-    }
-  }
-  return joinedCells.flat();
+/** Joins a label to the cell after it, and a final `√` or `False` to the cell before it. */
+function joinCells(cells: Cell[], texts: string[]): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  let isAfterLabel = false;
+  cells.forEach((cell, index) => {
+    const text = texts[index];
+    if (text === '') return;
+    const isFinalMark = index === cells.length - 1 && parseAnswerValue(text)?.kind === 'truth';
+    const previous = isAfterLabel || isFinalMark ? paragraphs.pop() : undefined;
+    cell.forEach((paragraph, position) =>
+      paragraphs.push(previous && position === 0 ? joinParagraphs(previous, paragraph) : paragraph),
+    );
+    isAfterLabel = !isAfterLabel && LABEL_CELL.test(text) && texts[index + 1] !== '';
+  });
+  return paragraphs;
 }
 
 function flattenRow(row: Cell[], table: TableState): Paragraph[] {
@@ -77,7 +81,7 @@ function flattenRow(row: Cell[], table: TableState): Paragraph[] {
   const isNumberRow = isGridRow && texts[1] !== '' && texts.slice(1).every((text) => NUMBER_CELL.test(text));
   const isSingleLine = isNumberRow || (isGridRow && table.isBelowNumberRow);
   table.isBelowNumberRow = isNumberRow;
-  return isSingleLine ? [cells.flat().reduce(joinParagraphs)] : joinLabelCells(cells, texts);
+  return isSingleLine ? [cells.flat().reduce(joinParagraphs)] : joinCells(cells, texts);
 }
 
 /**

@@ -1,6 +1,9 @@
 import type { EmphasisRange } from '../../paragraph';
 
-/** 'soft' is a soft line break or a paragraph break inside one table cell. 'blank' is an empty line. */
+/**
+ * 'soft' is a soft line break or a paragraph break inside one table cell.
+ * 'blank' is an empty line or the end of a table.
+ */
 export type LineBreak = 'soft' | 'paragraph' | 'blank';
 
 export interface Line {

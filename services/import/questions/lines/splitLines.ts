@@ -50,6 +50,7 @@ export async function splitLines(paragraphs: Paragraph[], checkpoint: Checkpoint
     const texts = paragraph.text.split('\n');
     const lineRanges = distributeRanges(texts, paragraph.emphasisRanges);
     let lineBreak: LineBreak = isSameCell(previousCell, paragraph.cell) ? 'soft' : 'paragraph';
+    if (previousCell && !paragraph.cell) isAfterBlank = true;
     for (let index = 0; index < texts.length; index += 1) {
       const text = texts[index].trimEnd();
       const breakBefore = isAfterBlank ? 'blank' : lineBreak;

@@ -12,6 +12,7 @@ const MIN_INLINE_OPTION_COUNT = 4;
 /** Finds the last complete run of options labelled 1, 2, 3. An earlier run is a list inside the stem. */
 export function findDigitLayout(lines: ClassifiedLine[], stemStart: number): OptionLayout | null {
   let starts: OptionStart[] = [];
+  let isEnclosedStyle = false;
   lines.forEach(({ folded }, lineIndex) => {
     const indentation = folded.length - folded.trimStart().length;
     const nextLineValue =
@@ -21,6 +22,9 @@ export function findDigitLayout(lines: ClassifiedLine[], stemStart: number): Opt
       const optionIndex = getDigitIndex(match[1] ?? match[2] ?? match[3] ?? match[4]);
       const isLeading = match.index <= indentation;
       if (isLeading && optionIndex === 0) starts = [];
+      const isEnclosed = (match[3] ?? match[4]) !== undefined;
+      if (starts.length === 0) isEnclosedStyle = isEnclosed;
+      if (isEnclosed !== isEnclosedStyle) continue;
       if (optionIndex !== starts.length || (!isLeading && nextLineValue === optionIndex + 1)) continue;
       const hasAsterisk = match[0].includes('*');
       starts.push({ optionIndex, lineIndex, start: match.index, end: DIGIT_LABEL.lastIndex, hasAsterisk });

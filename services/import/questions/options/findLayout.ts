@@ -1,7 +1,9 @@
 import { MAX_OPTION_COUNT, MIN_OPTION_COUNT } from '@/constants/limits';
 
 import type { Block } from '../assemble/block';
-import { parseAnswerValue } from '../text/answerValue';
+import type { ClassifiedLine } from '../classify/classifiedLine';
+import { getTruthIndexes, parseAnswerValue } from '../text/answerValue';
+import { measureBullet } from '../text/characters';
 import { foldText } from '../text/foldText';
 import { endsWithSlot, isQuestionLike } from '../text/sentences';
 import { findDigitLayout } from './digitLayout';
@@ -10,16 +12,34 @@ import { findLetterLayout } from './letterLayout';
 
 /** Without a letter answer, fewer unlabelled lines below a question are more likely its model answer. */
 const MIN_UNLABELLED_COUNT = 3;
-/** The `A` of `1. A and C` */
-const LETTER_REFERENCE = /\b[A-Ha-h]\b/;
+/** The letters of `1. A and C` or `1. abd` */
+const LETTER_REFERENCE = /\b[A-Ha-h]\b|\b(?:[A-H]{2,8}|[a-h]{2,8})$/;
 
-/** Treats the lines below the question as options whose labels were lost. */
+/** Makes each line from firstIndex on an option. */
+function createLineLayout(lines: ClassifiedLine[], firstIndex: number, isIrregular: boolean): OptionLayout {
+  const starts = lines
+    .slice(firstIndex)
+    .map((line, index) => createLineStart(index, firstIndex + index, measureBullet(line.folded)));
+  return { labelKind: 'none', starts, isIrregular };
+}
+
+/** `True` above `False`, without labels */
+function findTruthLayout({ bodyLines }: Block): OptionLayout | null {
+  if (bodyLines.length < 3) return null;
+  const options = bodyLines.slice(-2).map(({ folded }) => ({ text: folded.slice(measureBullet(folded)) }));
+  const isValueList = parseAnswerValue(bodyLines[bodyLines.length - 3].folded)?.kind === 'truth';
+  return getTruthIndexes(options) && !isValueList
+    ? createLineLayout(bodyLines, bodyLines.length - 2, false)
+    : null;
+}
+
+/** Treats the lines below the question as options that have bullets or have lost their labels. */
 function findUnlabelledLayout({ bodyLines, answerTexts }: Block): OptionLayout | null {
   const answerText = answerTexts[0];
   const namesOption =
     answerText !== undefined &&
     (parseAnswerValue(foldText(answerText))?.kind === 'letters' ||
-      bodyLines.some((line) => line.text.trim() === answerText));
+      bodyLines.some(({ text }) => text.slice(measureBullet(text)).trim() === answerText));
   const questionIndex = bodyLines.findLastIndex((line) => isQuestionLike(line.folded));
   if (!namesOption && (answerText !== undefined || questionIndex === -1)) return null;
 
@@ -27,10 +47,11 @@ function findUnlabelledLayout({ bodyLines, answerTexts }: Block): OptionLayout |
   const optionLines = bodyLines.slice(firstIndex);
   const minCount = namesOption ? MIN_OPTION_COUNT : MIN_UNLABELLED_COUNT;
   if (optionLines.length < minCount || optionLines.length > MAX_OPTION_COUNT) return null;
-  const starts = optionLines.map((_line, optionIndex) =>
-    createLineStart(optionIndex, firstIndex + optionIndex),
+  return createLineLayout(
+    bodyLines,
+    firstIndex,
+    optionLines.some((line) => measureBullet(line.folded) === 0),
   );
-  return { labelKind: 'none', starts, isIrregular: true };
 }
 
 /** Lettered statements followed by `1. A and C`, `2. B and D` */
@@ -55,6 +76,8 @@ export function findLayout(block: Block): OptionLayout | null {
   const letters = findLetterLayout(bodyLines, stemStart);
   if (letters) return findCombinationLayout(block, letters, stemStart) ?? letters;
   if (section.kind === 'freeText' || section.kind === 'notes') return null;
+  const truthLayout = findTruthLayout(block);
+  if (truthLayout) return truthLayout;
 
   const digits = findDigitLayout(bodyLines, stemStart);
   const isStatement =

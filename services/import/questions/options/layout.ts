@@ -15,7 +15,7 @@ export interface OptionLayout {
   isIrregular: boolean;
 }
 
-/** Returns the start of an option that fills a line and has no label. */
-export function createLineStart(optionIndex: number, lineIndex: number): OptionStart {
-  return { optionIndex, lineIndex, start: 0, end: 0, hasAsterisk: false };
+/** Returns the start of an option that begins a line and has no label. */
+export function createLineStart(optionIndex: number, lineIndex: number, bulletLength = 0): OptionStart {
+  return { optionIndex, lineIndex, start: 0, end: bulletLength, hasAsterisk: false };
 }

@@ -12,8 +12,14 @@ function listCandidates(lines: ClassifiedLine[], stemStart: number): Candidate[]
   lines.forEach((line, lineIndex) => {
     line.labels.forEach((label, labelIndex) => {
       if (lineIndex === 0 && label.start < stemStart) return;
-      // In `A、B、C` and `Vitamin B. B. Iron`, a letter with no text of its own is not a label.
+      // The first B of `Vitamin B. B. Iron` and the C of `B、C、D` are text.
       const next = line.labels[labelIndex + 1];
+      const endsOptionText =
+        label.separation < SEPARATION.gap &&
+        next?.start === label.end + 1 &&
+        next.separation === SEPARATION.space &&
+        haveSameStyle(next, label) &&
+        [0, 1].includes(next.letterIndex - label.letterIndex);
       const isEnumerated =
         label.separation < SEPARATION.gap &&
         next?.delimiter === label.delimiter &&
@@ -21,7 +27,7 @@ function listCandidates(lines: ClassifiedLine[], stemStart: number): Candidate[]
         next.letterIndex >= label.letterIndex;
       const isOptionText =
         label.separation < SEPARATION.space && line.labels[labelIndex - 1]?.end === label.start;
-      if (!isEnumerated && !isOptionText)
+      if (!endsOptionText && !isOptionText)
         candidates.push({ label, line, lineIndex, order: candidates.length });
     });
   });
@@ -71,10 +77,13 @@ function findRepeatedLabels(candidates: Candidate[], members: Candidate[]): Cand
       return false;
     if (label.end === line.folded.length || isMemberAccess(line.folded, label)) return false;
     if (label.separation === SEPARATION.lineStart) return true;
+
     const previous = candidates[candidate.order - 1];
-    if (line.folded.slice(previous.label.end, label.start).trim() === '') return false;
-    const isRival = members.includes(previous) && previous.label.letterIndex === label.letterIndex;
-    return isRival && label.separation >= Math.min(previous.label.separation, SEPARATION.gap);
+    if (previous.line === line && line.folded.slice(previous.label.end, label.start).trim() === '')
+      return false;
+    const rival = members.find((member) => member.label.letterIndex === label.letterIndex);
+    if (label.separation === SEPARATION.gap || (rival && !haveSameStyle(rival.label, label))) return true;
+    return rival === previous && label.separation >= rival.label.separation;
   });
 }
 

@@ -24,18 +24,26 @@ export interface LetterSequence {
 }
 
 /** Most questions have four options, so a fifth label needs better evidence than the first four. */
-export const USUAL_OPTION_COUNT = 4;
+const USUAL_OPTION_COUNT = 4;
 
 const MIN_RANK = 3;
 const SAME_STYLE_BONUS = 3;
 const PUNCTUATION_BONUS = 2;
+const DELIMITER_BONUS = 1;
 
 /** Rates label as a member of the list that starts with first. */
 function rankLabel(label: OptionLabel, first: OptionLabel): number {
   if (haveSameStyle(label, first))
     return label.separation + (label.delimiter ? SAME_STYLE_BONUS : PUNCTUATION_BONUS);
-  const isSimilar = label.isPunctuated && label.isUpperCase === first.isUpperCase;
-  return label.separation + (isSimilar ? PUNCTUATION_BONUS : 0);
+  if (label.isUpperCase !== first.isUpperCase || label.delimiter === '') return label.separation;
+  return label.separation + (label.isPunctuated ? PUNCTUATION_BONUS : DELIMITER_BONUS);
+}
+
+/** Only a clear label may stand out of order, as C does in two columns, or follow a missing letter. */
+function isClearLabel(label: OptionLabel, first: OptionLabel): boolean {
+  if (label.isUpperCase !== first.isUpperCase || label.delimiter === '') return false;
+  if (haveSameStyle(label, first)) return label.separation >= SEPARATION.space;
+  return label.isPunctuated && label.separation >= SEPARATION.gap;
 }
 
 function findBestCandidate(
@@ -50,18 +58,8 @@ function findBestCandidate(
   for (let order = first.order + 1; order < candidates.length; order += 1) {
     const { label } = candidates[order];
     if (label.letterIndex !== letterIndex) continue;
-    // Columns put C before B, and a missing label skips a letter. Both need a clear label.
     const isInSequence = order > previous.order && letterIndex === previous.label.letterIndex + 1;
-    if (
-      !isInSequence &&
-      !(haveSameStyle(label, first.label) && label.separation >= SEPARATION.space && label.delimiter) &&
-      !(
-        label.isPunctuated &&
-        label.separation >= SEPARATION.gap &&
-        label.isUpperCase === first.label.isUpperCase
-      )
-    )
-      continue;
+    if (!isInSequence && !isClearLabel(label, first.label)) continue;
     const rank = rankLabel(label, first.label);
     if (rank > bestRank) {
       best = candidates[order];
@@ -73,18 +71,23 @@ function findBestCandidate(
 
 /** True when the last member is part of the option before it: `D. John E. Smith`, `C. Use a CD. It …` */
 function isLastMemberText(members: Candidate[]): boolean {
-  const { label, line } = members[members.length - 1];
+  const { label, line, order } = members[members.length - 1];
   const first = members[0].label;
   const isEmpty = label.end === line.folded.length;
   if (label.separation >= SEPARATION.gap) {
     return !haveSameStyle(label, first) && (isEmpty || isMemberAccess(line.folded, label));
   }
-  if (isEmpty || label.letterIndex !== members[members.length - 2].label.letterIndex + 1) return true;
-  const isWeakest = members.slice(1, -1).every((member) => member.label.separation > label.separation);
+  const previous = members[members.length - 2];
+  if (isEmpty || order < previous.order || label.letterIndex !== previous.label.letterIndex + 1) return true;
+  const isWeakest = members
+    .slice(1, Math.min(members.length - 1, USUAL_OPTION_COUNT))
+    .every((member) => member.label.separation > label.separation);
   if (label.separation === SEPARATION.none) {
     return members.slice(1, -1).every((member) => member.label.separation >= SEPARATION.space);
   }
-  return isWeakest && members.length > USUAL_OPTION_COUNT;
+  const isUnlikely =
+    members.length > USUAL_OPTION_COUNT || (!label.isPunctuated && !haveSameStyle(label, first));
+  return isWeakest && isUnlikely;
 }
 
 /** Rejects letters in running text: `Compare (a) mass and (b) weight`, `A is larger than B` */

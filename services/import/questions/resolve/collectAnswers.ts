@@ -51,13 +51,14 @@ export function recordUsage(usage: SectionUsage, section: Section, inline: Inlin
 export function takeAnswers(
   item: Item,
   inline: InlineAnswers,
-  keyEntry: KeyEntry | null,
+  keyEntries: KeyEntry[],
   usage: SectionUsage,
 ): StatedAnswer[] {
   const answers: StatedAnswer[] = [];
   const addAnswers = (source: AnswerSource, answerTexts: string[]): void =>
     answerTexts.forEach((answerText) => answers.push({ source, answerText }));
-  const statedText = inline.label[0] ?? keyEntry?.answerText;
+  const keyTexts = keyEntries.map((entry) => entry.answerText).filter((text) => text !== '');
+  const statedText = inline.label[0] ?? keyTexts[0];
   const isUsual = (source: MarkSource): boolean => {
     const counts = usage.get(item.section);
     return counts !== undefined && counts[source] > Math.max(1, counts.itemCount / 2);
@@ -74,7 +75,7 @@ export function takeAnswers(
   const originalStem = item.stem;
   addAnswers('label', inline.label);
   takeStemAnswer('parentheses', inline.parentheses);
-  if (keyEntry?.answerText) addAnswers('key', [keyEntry.answerText]);
+  addAnswers('key', keyTexts);
   takeStemAnswer(
     'bareLetter',
     inline.bareLetter && item.stem !== originalStem ? findBareAnswer(item) : inline.bareLetter,

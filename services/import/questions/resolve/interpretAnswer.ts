@@ -1,9 +1,15 @@
 import type { Item } from '../assemble/buildItem';
-import { ANSWER_PREFIX, type AnswerValue, getLetterIndex, parseAnswerValue } from '../text/answerValue';
+import {
+  ANSWER_PREFIX,
+  type AnswerValue,
+  getLetterIndex,
+  getTruthIndexes,
+  parseAnswerValue,
+} from '../text/answerValue';
 import { foldText } from '../text/foldText';
 import { createWordPattern } from '../text/words';
 import { AND_WORDS, FALSE_WORDS, OR_WORDS, TRUE_WORDS } from '../vocabulary';
-import { findOptionByText, getTruthIndexes, normalizeText } from './optionText';
+import { findOptionByText, normalizeText } from './optionText';
 
 export interface Interpretation {
   /** Indexes into item.options, or into True and False for an item without options. */
@@ -27,8 +33,10 @@ const LEADING_TRUTH = new RegExp(
 const DOUBTFUL_CONTINUATION = new RegExp(
   `^(?:\\s*(?:${createWordPattern(OR_WORDS, AND_WORDS)}|[/~,、&]|-(?! ))\\s*\\(?[A-Hb-h1-8](?![A-Za-z])|\\s*[+#?]|\\.\\d)`,
 );
-/** A further label in `A. Mars; C. Venus` */
-const FURTHER_LABEL = /[\s;,、](?:\(?([A-Ha-h])[.:、)])/g;
+/** The labels of `A. Mars; C. Venus` */
+const REPEATED_LABEL = /(?:^|[\s;,、])\(?([A-Ha-h])[.:、)]/;
+/** A letter that is not part of a word */
+const LONE_LETTER = /\b[A-H]\b/;
 const LEADING_PUNCTUATION = /^[\s.。,，、:：;；)）\-–—．]+/;
 
 function mapValue(value: AnswerValue, folded: string, item: Item): number[] | null {
@@ -44,22 +52,43 @@ function mapValue(value: AnswerValue, folded: string, item: Item): number[] | nu
   return isLetterF ? [getLetterIndex('F')] : null;
 }
 
-/** Reads the labels after the first in `A. Mars; C. Venus`. Each must be followed by its option's text. */
-function findFurtherIndexes(rest: string, item: Item): number[] {
-  return Array.from(rest.matchAll(FURTHER_LABEL)).flatMap((match) => {
-    const index = getLetterIndex(match[1]);
-    const text = item.options[index]?.text;
-    const start = match.index + match[0].length;
-    return text &&
-      normalizeText(rest.slice(start, start + 2 * text.length + 2)).startsWith(normalizeText(text))
-      ? [index]
-      : [];
-  });
+/** Reads `A. Mars; C. Venus`, in which each label is followed by exactly its option's text. */
+function findRepeatedOptions(folded: string, item: Item): number[] | null {
+  const pieces = folded.split(REPEATED_LABEL);
+  const indexes: number[] = [];
+  for (let position = 1; position < pieces.length; position += 2) {
+    const index = getLetterIndex(pieces[position]);
+    const option = item.options[index];
+    if (
+      !option ||
+      indexes.includes(index) ||
+      normalizeText(pieces[position + 1]) !== normalizeText(option.text)
+    )
+      return null;
+    indexes.push(index);
+  }
+  return pieces[0] === '' && indexes.length > 0 ? indexes.sort() : null;
+}
+
+function namesFurtherOption(folded: string, item: Item): boolean {
+  const pieces = folded.split('\n')[0].split(REPEATED_LABEL, 3);
+  const option = pieces.length === 3 ? item.options[getLetterIndex(pieces[1])] : undefined;
+  return option !== undefined && normalizeText(pieces[2]).startsWith(normalizeText(option.text));
+}
+
+/** True when the leading label is the subject of a sentence: `A is wrong, so B`, `A cell wall`, `2 moons` */
+function startsSentence(leadingText: string, rest: string): boolean {
+  if (/^[Aa1-8]$/.test(leadingText) && /^ [a-z]/.test(rest)) return true;
+  const isUnpunctuated = /[A-H]$/.test(leadingText) && /^ ?[^\s.。,、:;(\-–—]/.test(rest);
+  return isUnpunctuated && LONE_LETTER.test(rest);
 }
 
 /** Reads an answer that is followed by its option's text or by a comment. */
 function interpretLeadingValue(answerText: string, item: Item): Interpretation | null {
   const folded = foldText(answerText).replace(ANSWER_PREFIX, '');
+  const repeatedIndexes = findRepeatedOptions(folded, item);
+  if (repeatedIndexes) return { indexes: repeatedIndexes, comment: '' };
+
   const leadingText = (LEADING_TRUTH.exec(folded) ?? LEADING_LABELS.exec(folded))?.[0];
   const value = leadingText ? parseAnswerValue(leadingText) : null;
   const indexes = leadingText && value && mapValue(value, leadingText, item);
@@ -67,19 +96,17 @@ function interpretLeadingValue(answerText: string, item: Item): Interpretation |
 
   const rest = folded.slice(leadingText.length);
   const comment = answerText.slice(answerText.length - rest.length).replace(LEADING_PUNCTUATION, '');
-  const ownText = normalizeText(item.options[indexes[0]]?.text ?? '');
-  if (normalizeText(comment) === ownText) return { indexes, comment: '' };
+  const optionText = normalizeText(indexes.map((index) => item.options[index]?.text ?? '').join(';'));
+  if ([optionText, `(${optionText})`].includes(normalizeText(comment))) return { indexes, comment: '' };
   if (findOptionByText(item.options, comment) !== -1 || DOUBTFUL_CONTINUATION.test(rest)) return null;
   // `B (correct)` confirms the answer, and `B (wrong)` is a graded attempt.
   const verdict = parseAnswerValue(foldText(comment));
   if (verdict) return verdict.kind === 'truth' && verdict.indexes[0] === 0 ? { indexes, comment: '' } : null;
 
-  const repeatsOption = ownText !== '' && normalizeText(comment).startsWith(ownText);
-  const isArticleOrQuantity = /^[Aa1-8]$/.test(leadingText) && /^ [a-z]/.test(rest);
-  if (isArticleOrQuantity && !repeatsOption) return null;
-  const furtherIndexes = repeatsOption ? findFurtherIndexes(rest, item) : [];
-  if (furtherIndexes.length === 0) return { indexes, comment };
-  return { indexes: Array.from(new Set(indexes.concat(furtherIndexes))).sort(), comment: '' };
+  const repeatsOption = optionText !== '' && normalizeText(comment).startsWith(optionText);
+  // `A. Mars and C. Venus` may name a second answer.
+  const isDoubtful = repeatsOption ? namesFurtherOption(rest, item) : startsSentence(leadingText, rest);
+  return isDoubtful ? null : { indexes, comment };
 }
 
 function interpretText(answerText: string, item: Item): Interpretation | null {

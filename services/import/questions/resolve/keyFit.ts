@@ -8,13 +8,14 @@ import { interpretAnswer } from './interpretAnswer';
 /** Consecutive items whose numbering does not restart. One key group answers one run. */
 export interface ItemRun {
   items: Item[];
-  /** The number of each item. A run without any numbers is numbered by position. */
-  numbers: (number | null)[];
+  /** The number of each item, or NO_NUMBER. A run without any numbers is numbered by position. */
+  numbers: number[];
 }
 
 /** 'exact' means that the group has an entry for every question of the run, and no others. */
 export type Fit = 'none' | 'partial' | 'exact';
 
+const NO_NUMBER = -1;
 const MIN_MATCHED_RATIO = 0.8;
 /** The number of entries that are compared with their questions. */
 const SAMPLE_SIZE = 20;
@@ -22,46 +23,50 @@ const SAMPLE_SIZE = 20;
 /** Returns the entries of group by number. Answers without numbers must be as many as the items. */
 export function getEntries(group: KeyGroup, run: ItemRun): Map<number, KeyEntry> {
   if (group.sequenceLines.length === 0) return group.entries;
+  if (run.numbers.includes(NO_NUMBER)) return new Map();
   const answers = splitAnswers(group.sequenceLines.join(' '), run.items.length) ?? [];
-  const entries = answers.map((answer, index) => createKeyEntry(run.numbers[index] ?? -1, answer));
+  const entries = answers.map((answer, index) => createKeyEntry(run.numbers[index], answer));
   return new Map(entries.map((entry) => [entry.number, entry]));
 }
 
 /** Letters suit an item with options, √ a statement, and free text a fill-in or an essay. */
 function suitsItem({ answerText }: KeyEntry, item: Item): boolean {
-  if (interpretAnswer(answerText, item)) return true;
   const kind = parseAnswerValue(foldText(answerText))?.kind;
-  if (item.options.length > 0) return kind === 'letters' || kind === 'digits';
-  return kind !== 'letters' && item.kind !== 'truefalse';
+  if (item.options.length > 0)
+    return kind === 'letters' || kind === 'digits' || interpretAnswer(answerText, item) !== null;
+  if (item.kind === 'truefalse') return interpretAnswer(answerText, item) !== null;
+  return kind !== 'letters' && (kind !== 'truth' || item.kind !== 'freeText');
 }
 
-function haveConflictingKinds(group: KeyGroup, run: ItemRun): boolean {
-  const runKind = run.items[0].section.kind;
-  if (runKind === 'notes') return run.items[0].options.length === 0;
-  if (!group.sectionKind || !runKind) return false;
-  return (
-    (group.sectionKind === 'freeText') !== (runKind === 'freeText') && group.entries.has(run.numbers[0] ?? -1)
-  );
+/** True when the headings above group name another chapter or type than those above item. */
+function haveConflictingHeadings({ chapters, sectionKind }: KeyGroup, { section, options }: Item): boolean {
+  if (Object.keys(chapters).some((level) => (section.chapters[level] ?? chapters[level]) !== chapters[level]))
+    return true;
+  if (section.kind === 'notes') return options.length === 0;
+  if (!sectionKind || !section.kind || sectionKind === section.kind) return false;
+  const kinds = [sectionKind, section.kind];
+  return !kinds.includes('choice') || kinds.includes('freeText');
 }
 
 export function measureFit(group: KeyGroup, run: ItemRun): Fit {
-  if (haveConflictingKinds(group, run)) return 'none';
   const entries = getEntries(group, run);
+  const samples: { entry: KeyEntry; item: Item }[] = [];
   let matchedCount = 0;
-  let suitedCount = 0;
   let unansweredCount = 0;
   run.items.forEach((item, index) => {
-    const entry = entries.get(run.numbers[index] ?? NaN);
+    const entry = entries.get(run.numbers[index]);
     if (entry) matchedCount += 1;
     else if (item.kind !== 'freeText') unansweredCount += 1;
-    if (entry && matchedCount <= SAMPLE_SIZE && suitsItem(entry, item)) suitedCount += 1;
+    if (entry && samples.length < SAMPLE_SIZE) samples.push({ entry, item });
   });
-  const coversEnough = matchedCount >= MIN_MATCHED_RATIO * entries.size || unansweredCount === 0;
-  if (!coversEnough || suitedCount === 0 || suitedCount < Math.min(matchedCount, SAMPLE_SIZE) / 2)
-    return 'none';
-  const isSameKind =
-    !group.sectionKind || group.sectionKind === (run.items[0].section.kind ?? group.sectionKind);
-  return matchedCount === entries.size && unansweredCount === 0 && isSameKind ? 'exact' : 'partial';
+  if (samples.length === 0 || haveConflictingHeadings(group, samples[0].item)) return 'none';
+  if (samples.filter(({ entry, item }) => suitsItem(entry, item)).length < samples.length / 2) return 'none';
+
+  // A run with gaps in its numbering has fewer items than its key has entries.
+  const coveredCount =
+    unansweredCount === 0 ? Math.max(matchedCount, run.numbers[run.numbers.length - 1]) : matchedCount;
+  if (coveredCount < MIN_MATCHED_RATIO * entries.size) return 'none';
+  return matchedCount === entries.size && unansweredCount === 0 ? 'exact' : 'partial';
 }
 
 /** Splits items where the numbering restarts at 1, or falls back below a heading. */
@@ -79,7 +84,7 @@ export function splitIntoRuns(items: Item[]): ItemRun[] {
     const isNumbered = runItems.some((item) => item.number !== null);
     return {
       items: runItems,
-      numbers: runItems.map((item, index) => (isNumbered ? item.number : index + 1)),
+      numbers: runItems.map((item, index) => (isNumbered ? (item.number ?? NO_NUMBER) : index + 1)),
     };
   });
 }

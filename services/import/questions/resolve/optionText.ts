@@ -2,7 +2,7 @@ import { OPTION_LETTERS } from '@/constants/question';
 
 import type { Item } from '../assemble/buildItem';
 import type { ItemOption } from '../options/splitOptions';
-import { parseAnswerValue } from '../text/answerValue';
+
 import { foldText } from '../text/foldText';
 import { createWordPattern } from '../text/words';
 import { AND_WORDS, OR_WORDS, REFERENCE_WORDS } from '../vocabulary';
@@ -15,8 +15,6 @@ const REFERENCE_FILLER = new RegExp(
 );
 /** A statement numbered 1 inside a stem */
 const NUMBERED_STATEMENT = /\n\s*1\s?[.、)]|\(1\)/;
-/** Single letters other than T and F are more often variables than truth values: `A. x  B. y` */
-const VARIABLE = /^[xXsS]$/;
 
 /** Removes the differences of case, width, spacing and final punctuation. */
 export function normalizeText(text: string): string {
@@ -32,16 +30,6 @@ export function findOptionByText(options: ItemOption[], text: string): number {
   const texts = options.map((option) => normalizeText(option.text));
   const index = texts.indexOf(expected);
   return expected !== '' && index === texts.lastIndexOf(expected) ? index : -1;
-}
-
-/** For two options that mean true and false, returns each one's index in TRUE_FALSE_OPTIONS. */
-export function getTruthIndexes(options: ItemOption[]): number[] | null {
-  if (options.length !== 2) return null;
-  const indexes = options.flatMap(({ text }) => {
-    const value = parseAnswerValue(foldText(text));
-    return value?.kind === 'truth' && !VARIABLE.test(text) ? value.indexes : [];
-  });
-  return indexes.length === 2 && indexes[0] !== indexes[1] ? indexes : null;
 }
 
 /** Returns the texts of the options. Digit labels become letters, so `Both 1 and 2` becomes `Both A and B`. */

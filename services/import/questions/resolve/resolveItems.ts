@@ -14,7 +14,8 @@ import {
   type SectionUsage,
   takeAnswers,
 } from './collectAnswers';
-import { type AnsweredItem, createDraft, createExcludedItem } from './createDraft';
+import { type AnsweredItem, createDraft } from './createDraft';
+import { createExcludedItem, listStrayQuestions } from './excludedItems';
 import { createFormattingUsage, findFormattingAnswers, recordFormatting } from './sources/formatting';
 import { matchKeys } from './sources/key';
 
@@ -45,20 +46,28 @@ async function answerItems(
   const formattingUsage = createFormattingUsage();
   await visitInBatches(items, scaleCheckpoint(checkpoint, 0.6, 0.9), (item, index) => {
     const keyMatch = keyMatches.get(item);
-    const keyEntry = typeof keyMatch === 'object' ? keyMatch : null;
-    const originalStem = item.stem;
-    const answers = takeAnswers(item, inlineAnswers[index], keyEntry, sectionUsage);
-    if (keyEntry) item.explanationLines = item.explanationLines.concat(keyEntry.explanationLines);
+    const keyEntries = Array.isArray(keyMatch) ? keyMatch : [];
+    const answers = takeAnswers(item, inlineAnswers[index], keyEntries, sectionUsage);
+    item.explanationLines = item.explanationLines.concat(
+      keyEntries.flatMap((entry) => entry.explanationLines),
+    );
     recordFormatting(formattingUsage, item, answers[0]);
-    answeredItems.push({ item, originalStem, answers, hasUnmatchedKey: keyMatch === 'unmatched' });
+    answeredItems.push({ item, answers, hasUnmatchedKey: keyMatch === 'unmatched' });
   });
 
   await visitInBatches(answeredItems, scaleCheckpoint(checkpoint, 0.9, 1), (answered) => {
-    if (answered.answers.length > 0) return;
-    const answerTexts = findFormattingAnswers(formattingUsage, answered.item);
-    answered.answers = answerTexts.map((answerText) => ({ source: 'formatting', answerText }));
+    // A letter in the stem could be text, so the document's usual emphasis may contradict it.
+    if (answered.answers.some(({ source }) => source !== 'parentheses' && source !== 'bareLetter')) return;
+    for (const answerText of findFormattingAnswers(formattingUsage, answered.item)) {
+      answered.answers.push({ source: 'formatting', answerText });
+    }
   });
   return answeredItems;
+}
+
+/** Unlabelled lines below a numbered paragraph are no evidence that the document is a question bank. */
+function hasClearOptions({ options, labelKind, hasIrregularOptions }: Item): boolean {
+  return options.length > 0 && (labelKind !== 'none' || !hasIrregularOptions);
 }
 
 /** Turns each item into a draft or an entry of "Left out". */
@@ -78,8 +87,9 @@ export async function resolveItems(
     }
     const draft = createDraft(answered);
     result.questions.push(draft);
+    listStrayQuestions(answered.item).forEach((stray) => result.excludedItems.push(stray));
     assertQuestionLimit(result.questions.length);
-    hasQuestion ||= answered.item.labelKind !== 'none' || draft.correct.length > 0;
+    hasQuestion ||= hasClearOptions(answered.item) || draft.correct.length > 0;
   });
   if (!hasQuestion) {
     throw new ImportError(

@@ -1,4 +1,5 @@
 import { AND_WORDS, ANSWER_PREFIXES, FALSE_WORDS, TRUE_WORDS } from '../vocabulary';
+import { foldText } from './foldText';
 import { createWordMap, createWordPattern } from './words';
 
 /** indexes is ascending. For 'truth' it is [0] (true) or [1] (false). */
@@ -17,6 +18,8 @@ const SURROUNDING_PUNCTUATION = /^[\s([_"“'*:]+|[\s)\]_"”'*.。,;、!\ufe0f]
 export const ANSWER_PREFIX = new RegExp(`^${createWordPattern(ANSWER_PREFIXES)}[\\s:]*(?=\\(?[A-H1-8])`, 'i');
 /** The separators in `A, B and (C)` */
 const SEPARATOR = new RegExp(`(?:[\\s,、;.&+|()]|${createWordPattern(AND_WORDS)})+`, 'gi');
+/** As an option, these are more often variables than truth values: `A. x  B. y` */
+const VARIABLE = /^[a-zXS]$/;
 const LETTERS = /^(?:[A-H]+|[a-h]+)$/;
 /** `2`, `1, 3`, `①③`. Adjacent digits and `1.5` are numbers, not labels. */
 const DIGITS = /^(?:[1-8](?:[\s,、;&]+[1-8])*|[①-⑧\s,、]+)$/;
@@ -51,4 +54,14 @@ export function parseAnswerValue(folded: string): AnswerValue | null {
   if (!LETTERS.test(symbols)) return null;
   const isLowerCaseWord = symbols === text && text >= 'a' && text.split('').sort().join('') !== text;
   return isLowerCaseWord ? null : createValue('letters', symbols.split('').map(getLetterIndex));
+}
+
+/** For two options that mean true and false, returns each one's index in TRUE_FALSE_OPTIONS. */
+export function getTruthIndexes(options: { text: string }[]): number[] | null {
+  if (options.length !== 2) return null;
+  const indexes = options.flatMap(({ text }) => {
+    const value = parseAnswerValue(foldText(text));
+    return value?.kind === 'truth' && !VARIABLE.test(text) ? value.indexes : [];
+  });
+  return indexes.length === 2 && indexes[0] !== indexes[1] ? indexes : null;
 }

@@ -1,5 +1,7 @@
 // These functions take folded text. A character is '' beyond either end of a string, as charAt returns it.
 
+export const BULLETS = '•●○◯◦·▪■□☐';
+
 export function isSpace(character: string): boolean {
   return character === ' ' || character === '\t';
 }
@@ -42,4 +44,10 @@ export function skipSpacesBackward(text: string, end: number): number {
 export function hasGapBefore(text: string, index: number): boolean {
   const previous = text.charAt(index - 1);
   return previous === '\t' || (previous === ' ' && isSpace(text.charAt(index - 2)));
+}
+
+/** Returns the length of the bullet that starts text, with the spaces around it, or 0. */
+export function measureBullet(text: string): number {
+  const start = skipSpaces(text, 0);
+  return isOneOf(text.charAt(start), BULLETS) ? skipSpaces(text, start + 1) : 0;
 }

@@ -6,14 +6,19 @@ import { isIdeograph, isOneOf } from './characters';
 const TAIL_LENGTH = 30;
 const MAX_TITLE_WIDTH = 70;
 const MIN_WRAPPED_WIDTH = 56;
-/** `( )` or `(√)。` at the end of a line. `run()` is code. */
-const FINAL_PARENTHESES = /(?:^|[^a-z]|[a-z](?![([][)\]]))[([]([^()[\]]*)[)\]][\s.。]*$/;
+/** `( )`, `(√)。` or `( ) B` at the end of a line. `run()` is code. */
+const FINAL_SLOT =
+  /(?:^|[^a-z]|[a-z](?![([][)\]]))(?:[([]([^()[\]]*)[)\]]|\(\s*\)[\s.。]*([A-HTYN√×对错]{1,8}))[\s.。]*$/;
+/** The argument of `f(x)` */
+const VARIABLE = /^[a-z]+$/;
 /** `( )`, `____` or `……` inside a stem */
 const BLANK = /\(\s{1,20}\)|___|……|\.{4}/;
 
-function getFinalParenthesesContent(folded: string): string | null {
-  if (!isOneOf(folded.slice(-1), ')].。')) return null;
-  return FINAL_PARENTHESES.exec(folded.slice(-TAIL_LENGTH))?.[1].trim() ?? null;
+/** Returns the text in or after the final parentheses, or null when the line has none. */
+function getFinalSlotValue(folded: string): string | null {
+  const tail = folded.slice(-TAIL_LENGTH);
+  const match = tail.includes(')') || tail.includes(']') ? FINAL_SLOT.exec(tail) : null;
+  return match && (match[1] ?? match[2]).trim();
 }
 
 /** An ideograph is two columns wide. Counting stops above MAX_TITLE_WIDTH. */
@@ -27,13 +32,15 @@ function measureWidth(folded: string): number {
 
 /** `Ice is hot. (×)` */
 export function endsWithTruthMark(folded: string): boolean {
-  const content = getFinalParenthesesContent(folded);
-  return content !== null && parseAnswerValue(content)?.kind === 'truth';
+  const value = getFinalSlotValue(folded);
+  return value !== null && !VARIABLE.test(value) && parseAnswerValue(value)?.kind === 'truth';
 }
 
 /** A slot is the pair of parentheses that takes the answer: `Ice is hot. ( )`, `Ice is hot. (×)` */
 export function endsWithSlot(folded: string): boolean {
-  return getFinalParenthesesContent(folded) === '' || endsWithTruthMark(folded);
+  const value = getFinalSlotValue(folded);
+  if (value === null) return false;
+  return value === '' || folded.endsWith(value) || endsWithTruthMark(folded);
 }
 
 export function endsSentence(folded: string): boolean {

@@ -1,12 +1,12 @@
 import type { Checkpoint } from '../../../checkpoint';
 import type { AnswerKey, KeyGroup } from '../../assemble/answerKey';
 import type { Item } from '../../assemble/buildItem';
-import { scaleCheckpoint, visitInBatches } from '../../batches';
+import { visitInBatches } from '../../batches';
 import type { KeyEntry } from '../../classify/keyEntries';
 import { getEntries, type ItemRun, measureFit, splitIntoRuns } from '../keyFit';
 
 /** 'unmatched' means that a key may answer the item, but it is not certain which entry does. */
-export type KeyMatches = Map<Item, KeyEntry | 'unmatched'>;
+export type KeyMatches = Map<Item, KeyEntry[] | 'unmatched'>;
 
 type Pairing = Map<KeyGroup, ItemRun>;
 
@@ -64,6 +64,21 @@ async function findCertainPairs(
   return best;
 }
 
+/** Also pairs a key that is printed twice, first as a list and then with explanations. */
+async function pairGroups(
+  groups: KeyGroup[],
+  runs: ItemRun[],
+  unansweredRuns: ItemRun[],
+  checkpoint: Checkpoint,
+): Promise<Pairing> {
+  const pairing = await findCertainPairs(groups, runs, unansweredRuns, checkpoint);
+  if (pairing.size === groups.length || groups.length !== 2 * runs.length) return pairing;
+  const halves = await findCertainPairs(groups.slice(0, runs.length), runs, unansweredRuns, checkpoint);
+  const secondHalf = await findCertainPairs(groups.slice(runs.length), runs, unansweredRuns, checkpoint);
+  secondHalf.forEach((run, group) => halves.set(group, run));
+  return halves.size === groups.length ? halves : pairing;
+}
+
 async function assignEntries(
   matches: KeyMatches,
   group: KeyGroup,
@@ -73,12 +88,13 @@ async function assignEntries(
   const entries = getEntries(group, run);
   const owners = new Map<KeyEntry, Item>();
   await visitInBatches(run.items, checkpoint, (item, index) => {
-    const entry = entries.get(run.numbers[index] ?? NaN);
+    const entry = entries.get(run.numbers[index]);
     if (!entry) return;
     // Two questions with one number: the entry could belong to either.
     const duplicate = owners.get(entry);
     if (duplicate) matches.set(duplicate, 'unmatched');
-    matches.set(item, duplicate ? 'unmatched' : entry);
+    const earlier = matches.get(item) ?? [];
+    matches.set(item, duplicate || earlier === 'unmatched' ? 'unmatched' : earlier.concat(entry));
     owners.set(entry, item);
   });
 }
@@ -93,10 +109,12 @@ export async function matchKeys(
   const matches: KeyMatches = new Map();
   let start = 0;
   for (const { groups, itemCount } of keys.filter((key) => key.groups.length > 0 && key.itemCount > 0)) {
-    const keyCheckpoint = scaleCheckpoint(checkpoint, start / items.length, start / items.length);
+    const fraction = start / items.length;
+    // The number of passes over a key is not known in advance, so the fraction advances between keys.
+    const keyCheckpoint: Checkpoint = () => checkpoint(fraction);
     const runs = splitIntoRuns(items.slice(start, itemCount));
     const unansweredRuns = runs.filter((run) => !run.items.every(isAnswered));
-    const pairing = await findCertainPairs(groups, runs, unansweredRuns, keyCheckpoint);
+    const pairing = await pairGroups(groups, runs, unansweredRuns, keyCheckpoint);
     for (const [group, run] of Array.from(pairing)) await assignEntries(matches, group, run, keyCheckpoint);
     if (pairing.size < groups.length) {
       const pairedRuns = new Set(pairing.values());

@@ -1,8 +1,8 @@
 import type { Item } from '../../assemble/buildItem';
-import { parseAnswerValue } from '../../text/answerValue';
+import { type AnswerValue, getLetterIndex, getTruthIndexes, parseAnswerValue } from '../../text/answerValue';
 import { isCasedLetter } from '../../text/characters';
 import { foldText } from '../../text/foldText';
-import { findOptionByText, getTruthIndexes } from '../optionText';
+import { findOptionByText } from '../optionText';
 import type { StemAnswer } from '../statedAnswer';
 
 /** How surely an enclosed value is the answer. */
@@ -20,49 +20,68 @@ interface Enclosure {
 const ENCLOSURE = /[([]([^()[\]\n]{1,80})[)\]]|_([^_()\n]{1,12})_/g;
 /** `( )`, but not `run()` */
 const EMPTY_SLOT = /(?:^|[^A-Za-z])\(\s{0,40}\)/;
-/** What may follow the last parentheses of a line */
-const LINE_END = /^[ \t.。?:;,!_]{0,12}(?:\n|$)/;
+/** What may follow the last parentheses of a stem */
+const STEM_END = /^[\s.。?:;,!_]*(?:\[image\]\s*)*$/;
+/** A unit, a variable or a part of a figure: `the force (N)`, `figure (a)` */
+const SYMBOL = /^[a-zNSXY]$/;
+const ENDS_WITH_WORD = /[A-Za-z\d] ?$/;
+const ASCII_TEXT = /^[ -~]+$/;
+const CONTEXT_LENGTH = 80;
 
-function rateValue(item: Item, folded: string, start: number, end: number): number {
+/** True for `file control block (FCB)`. */
+function isAbbreviation(textBefore: string, content: string): boolean {
+  const words = textBefore
+    .trim()
+    .split(/[\s-]+/)
+    .slice(-content.length);
+  return content.length > 1 && words.map((word) => word.charAt(0).toUpperCase()).join('') === content;
+}
+
+/** True when value is of the kind that answers item. */
+function isApplicable(value: AnswerValue, content: string, { options, labelKind }: Item): boolean {
+  if (value.kind === 'truth') {
+    const isLetterF = content.trim() === 'F' && options.length > getLetterIndex('F');
+    return isLetterF || options.length === 0 || getTruthIndexes(options) !== null;
+  }
+  return (
+    value.kind === 'letters' ||
+    (labelKind === 'digit' && value.indexes.every((index) => index < options.length))
+  );
+}
+
+/** Rates the content of an enclosure at folded.slice(start, end). */
+function rateEnclosure(item: Item, folded: string, start: number, end: number): number {
   const content = folded.slice(start, end);
-  const value = parseAnswerValue(content.trim());
-  const isAtEnd = LINE_END.test(folded.slice(end + 1, end + 15));
-  const isAtEdge = isAtEnd || start === 1;
+  const textBefore = folded.slice(Math.max(0, start - CONTEXT_LENGTH), start - 1);
+  const textAfter = folded.slice(end + 1, end + CONTEXT_LENGTH);
+  const isAtEnd = STEM_END.test(textAfter);
+  const isAtEdge = isAtEnd || textBefore === '';
   const isPadded = content !== content.trim() || folded[end] === '_';
   const isFullWidth = item.stem[start - 1] !== folded[start - 1] || item.stem[end] !== folded[end];
-  const isStatement = item.options.length === 0 || getTruthIndexes(item.options) !== null;
 
-  const isLetterF = content.trim() === 'F' && item.options.length > 5;
-  const isApplicable =
-    value?.kind === 'truth'
-      ? isStatement || isLetterF
-      : value?.kind === 'letters' || item.labelKind === 'digit';
-  if (!value || !isApplicable) {
+  const value = parseAnswerValue(content.trim());
+  if (!value || !isApplicable(value, content, item)) {
     const isOptionText =
       (isAtEnd || isPadded || isFullWidth) && findOptionByText(item.options, content) !== -1;
     return isOptionText ? CONFIDENCE.possible : CONFIDENCE.text;
   }
-  // `P(A)`, `f(x)` and `MAX_A_B`
-  if (isCasedLetter(folded.charAt(start - 2)) && /^[ -~]+$/.test(content)) {
-    const isFunctionName = !isCasedLetter(folded.charAt(start - 3));
-    if (folded[end] === '_' || (!isPadded && (isFunctionName || !isFullWidth))) {
-      return isAtEnd && !isFunctionName ? CONFIDENCE.possible : CONFIDENCE.text;
-    }
-    if (isFunctionName) return CONFIDENCE.possible;
+  // `P(A)`, `f(x)`, `print(A)` and `MAX_A_B`
+  if (isCasedLetter(textBefore.slice(-1)) && ASCII_TEXT.test(content)) {
+    const isFunctionName = !isCasedLetter(textBefore.slice(-2, -1));
+    if (folded[end] === '_' || (isFunctionName && !isPadded)) return CONFIDENCE.text;
+    if (isFunctionName || (!isPadded && !isFullWidth)) return CONFIDENCE.possible;
   }
-  // A unit or a variable, as in `the force (N)`, or a letter in an item without options.
-  const isSymbol =
-    value.kind === 'truth'
-      ? /^[a-zS]$/.test(content) || (!isAtEdge && content !== '√' && content !== '×')
-      : item.options.length === 0 && !isAtEnd;
   if (isPadded) return CONFIDENCE.padded;
-  if (isSymbol) return isAtEdge ? CONFIDENCE.possible : CONFIDENCE.text;
-  // `Assertion (A):`
-  if (folded[end + 1] === ':' && end + 2 < folded.length) return CONFIDENCE.text;
-  if (value.kind === 'digits' && !isAtEnd) return CONFIDENCE.text;
-  if (isAtEnd && end + 15 > folded.length && !folded.includes('\n', end)) return CONFIDENCE.atEdge;
+  if (isAbbreviation(textBefore, content) || (textAfter[0] === ':' && !isAtEnd)) return CONFIDENCE.text;
+
+  const isChoiceLetter = value.kind === 'letters' && item.options.length > 0;
+  if (!isAtEdge && !isChoiceLetter && ASCII_TEXT.test(content)) return CONFIDENCE.text;
+  const isSymbol = value.kind === 'digits' || SYMBOL.test(content);
+  const isInSentence = !isFullWidth && ENDS_WITH_WORD.test(textBefore);
+  if (isInSentence ? isSymbol || textAfter[0] === '?' : isSymbol && !isAtEnd) return CONFIDENCE.possible;
+  if (isAtEnd) return CONFIDENCE.atEdge;
   if (EMPTY_SLOT.test(folded)) return CONFIDENCE.possible;
-  if (start === 1) return CONFIDENCE.atEdge;
+  if (isAtEdge) return CONFIDENCE.atEdge;
   return isFullWidth ? CONFIDENCE.fullWidth : CONFIDENCE.possible;
 }
 
@@ -75,7 +94,7 @@ export function findParenthesesAnswer(item: Item): StemAnswer | null {
     const start = match.index + 1;
     const end = ENCLOSURE.lastIndex - 1;
     const answerText = item.stem.slice(start, end).trim();
-    const confidence = answerText === '' ? CONFIDENCE.text : rateValue(item, folded, start, end);
+    const confidence = answerText === '' ? CONFIDENCE.text : rateEnclosure(item, folded, start, end);
     if (confidence === CONFIDENCE.text) continue;
     if (confidence > (best[0]?.confidence ?? 0)) best = [];
     if (best.length === 0 || confidence === best[0].confidence)
