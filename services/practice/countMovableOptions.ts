@@ -1,9 +1,10 @@
 import { OPTION_LETTERS } from '@/constants/question';
 
 import { analyzeExplanation } from './constraints/analyzeExplanation';
-import { isUsedAsTerm, optionCitesLetters, stemCitesLetters } from './constraints/citesLetters';
+import { optionCitesLetters, stemCitesLetters } from './constraints/citesLetters';
 import { citesAnswerNumber, citesNumbers } from './constraints/citesNumbers';
 import { citesPosition, impliesPosition, isOrdinalList } from './constraints/citesPosition';
+import { createTermCheck } from './constraints/createTermCheck';
 import { findLetterLists, type LetterList } from './constraints/findLetterLists';
 import { foldText } from './constraints/normalizeText';
 import { parseSummaryOption } from './constraints/parseSummaryOption';
@@ -39,7 +40,9 @@ function canRemapExplanation(question: QuestionText, listsByText: LetterList[][]
   if (citesAnswerNumber(explanation, question)) return false;
   const references = analyzeExplanation(explanation, options.length);
   if (references === null) return false;
-  return !references.some((reference) => listsByText.some((lists) => isUsedAsTerm(reference, lists)));
+  if (references.length === 0 || listsByText.every((lists) => lists.length === 0)) return true;
+  const isTerm = createTermCheck(listsByText.flat());
+  return !references.some((list) => list.letters.some((letter) => isTerm(letter, list)));
 }
 
 /**

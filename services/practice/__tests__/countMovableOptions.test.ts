@@ -54,6 +54,8 @@ describe('options that refer to the others', () => {
     'The first three options',
     'Other',
     '以上皆非',
+    '以 上 都 对',
+    '其余选项均错误',
     '以上選項均正確。',
     '以上三种方法都可以',
     '以上全错',
@@ -97,6 +99,8 @@ describe('options that refer to the others', () => {
     'The first two',
     'The last two choices',
     'All but the first',
+    'First and second',
+    '第一、二项',
     'Same as above',
     '前两项都对',
     '以上两项',
@@ -138,6 +142,13 @@ describe('citations of option letters', () => {
     '除A外都对',
     '与B相同',
     'Only B is correct',
+    'A only',
+    'A followed by B',
+    'A and B cause rust',
+    'Neither A nor B works',
+    '既有A又有B',
+    '同时满足A和B',
+    'Ⓐ和Ⓑ',
     'A, B đều đúng',
     'Jawaban a dan c benar',
   ])('locks the option %j', (option) => {
@@ -146,6 +157,9 @@ describe('citations of option letters', () => {
 
   it.each([
     'Unlike option A, which one floats?',
+    'Unlike A, which one floats?',
+    'If A is wrong, what remains?',
+    'Which floats? A. iron B. tin C. zinc D. lead',
     'If choice (b) fails, what remains?',
     '与选项A相比，哪个更轻？',
     'Khác với phương án B, chất nào nổi?',
@@ -158,18 +172,26 @@ describe('citations of option letters', () => {
     expect(countMovable({ options: ['A', 'B', 'C', 'D'] })).toBe(0);
   });
 
+  it('locks when the stem defines only one of the cited letters', () => {
+    expect(countWithLastOption('Both A and B contain it', { stem: 'Which has vitamin A?' })).toBe(0);
+  });
+
   it('shuffles a sentence about letters that the stem defines', () => {
     expect(countWithLastOption('A and B are parallel', { stem: 'Lines A and B never meet.' })).toBe(4);
   });
 });
 
 describe('citations of option numbers', () => {
-  it.each(['Both 1 and 2', '(1) and (3) only', '1和2都对', 'All except 2', 'Options 1 and 3'])(
-    'locks %j when the stem lists no numbers',
-    (option) => {
-      expect(countWithLastOption(option)).toBe(0);
-    },
-  );
+  it.each([
+    'Both 1 and 2',
+    '(1) and (3) only',
+    '1和2都对',
+    'All except 2',
+    'Both 1 and 2 conduct heat',
+    'Options 1 and 3',
+  ])('locks %j when the stem lists no numbers', (option) => {
+    expect(countWithLastOption(option)).toBe(0);
+  });
 
   it.each([
     'Which hold? 1. Tin melts. 2. Iron rusts.',
@@ -224,6 +246,10 @@ describe('ordinary text that looks similar', () => {
     'Neither acid nor base',
     'The above code fails',
     'First in, first out',
+    'A/D converter',
+    '(1, 2)',
+    '①和③',
+    '完全不同',
     '以上海为中心',
     '县级以上各级政府',
     '半数以上',
@@ -267,7 +293,7 @@ describe('explanations', () => {
     'A DC motor runs at 20 °C.',
     'Vitamin E is out of range.',
     'All of the above are metals.',
-    '依据第九条第二项。',
+    '见章程第五条第二项、第六项。',
   ])('shuffles with %j, which has no option letter', (explanation) => {
     expect(countMovable({ explanation })).toBe(4);
   });
@@ -298,6 +324,7 @@ describe('explanations', () => {
     'A describes rust, so B is correct.',
     'A wrongly assumes heat.',
     'A cannot melt.',
+    'A best describes rust.',
     'Answer: A metal',
     'Unlike option A, B cells mature.',
     'C is a right angle.',
@@ -319,6 +346,7 @@ describe('explanations', () => {
     'Option 2 is soft.',
     'The first two are wrong.',
     'The answer is 3.',
+    'Everything after option B is wrong.',
     '第二个选项正确',
     '前两项是金属',
     '最後一項錯誤',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createOptionOrder } from '../createOptionOrder';
 import { createSeededRandom } from '../createSeededRandom';

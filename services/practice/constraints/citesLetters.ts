@@ -1,10 +1,12 @@
 import { areOptionRemarks } from './analyzeExplanation';
+import { createTermCheck } from './createTermCheck';
 import { createVocabularyCheck } from './createVocabularyCheck';
 import { getOptionIndexes, isListInRange, type LetterList } from './findLetterLists';
-import { areLettersAscending, hasEnclosedLetter } from './findLetterTokens';
+import { hasEnclosedLetter } from './findLetterTokens';
 import { startsWithNonNoun } from './isArticle';
 import {
   isAtClauseStart,
+  isConditionalVerdict,
   isExplicitReference,
   isNamedAsOption,
   isRemarkLabel,
@@ -41,7 +43,6 @@ const startsWithSharedNoun = createLookahead(
   ' [a-z]{2,}[^s ]s\\b',
   ' ?[两兩三]?[个個种種]?(?:[点點型类類股级級族端]|(?<=[两兩三])相|[细細]胞)',
 );
-const startsWithListMarker = createLookahead('[.)] ');
 
 /** True when list is not the first half of a term such as "B cells". */
 function isNounPhraseEnd({ after }: LetterList): boolean {
@@ -62,23 +63,6 @@ function isBareList(list: LetterList): boolean {
   return !hasNounBefore && (isNounPhraseEnd(list) || !startsWithSharedNoun(list.after));
 }
 
-/**
- * True when one of termLists uses a letter of list, as "Company B" uses the B of "B is correct". A variable
- * "b" is a different symbol from "B", but a list marker "(b)" is not.
- */
-export function isUsedAsTerm(list: LetterList, termLists: LetterList[]): boolean {
-  return termLists.some((termList) => {
-    const isVariable =
-      termList.tokens[0].isLowercase && !termList.isBracketed && !startsWithListMarker(termList.after);
-    if (isVariable && !list.tokens[0].isLowercase) return false;
-    return termList.tokens.some(
-      ({ letters }) =>
-        areLettersAscending(letters) &&
-        letters.some((term) => list.letters.some((letter) => letter.optionIndex === term.optionIndex)),
-    );
-  });
-}
-
 /** True when one of lists is presented as an option: "unlike option A", "B is wrong". */
 function namesOption(lists: LetterList[]): boolean {
   return lists.some((list) => isNamedAsOption(list) || isExplicitReference(list));
@@ -88,7 +72,7 @@ function namesOption(lists: LetterList[]): boolean {
 export function stemCitesLetters(stemLists: LetterList[], optionCount: number): boolean {
   return (
     namesOption(stemLists) ||
-    stemLists.some(isObjectOfRelation) ||
+    stemLists.some((list) => isObjectOfRelation(list) || isConditionalVerdict(list)) ||
     areOptionRemarks(stemLists.filter(isRemarkLabel), [], optionCount)
   );
 }
@@ -111,8 +95,8 @@ export function optionCitesLetters(
 
   // "A only" and "not B" cite an option, whereas "C" alone is a value.
   const isQualifiedLetter = isLettersOnly && NON_LABEL_LETTER.test(option);
-  return inRangeLists.some(
-    (list) =>
-      (isQualifiedLetter || isObjectOfRelation(list) || isBareList(list)) && !isUsedAsTerm(list, stemLists),
-  );
+  const isStemTerm = createTermCheck(stemLists);
+  return inRangeLists
+    .filter((list) => isQualifiedLetter || isObjectOfRelation(list) || isBareList(list))
+    .some((list) => list.letters.some((letter) => !isStemTerm(letter, list)));
 }

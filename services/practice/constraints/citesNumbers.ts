@@ -1,12 +1,16 @@
 import { createVocabularyCheck } from './createVocabularyCheck';
 import { normalizeOption, normalizeText } from './normalizeText';
-import { compileAlternatives, joinWords } from './patterns';
+import { compileAlternatives, createLookahead, joinWords } from './patterns';
 import type { QuestionText } from './questionText';
-import { COPULA, ITEM_NOUN, OPTION_NOUN, RELATION, VERDICT } from './vocabulary';
+import { CONJUNCTION, COPULA, ITEM_NOUN, OPTION_NOUN, QUANTIFIER, RELATION, VERDICT } from './vocabulary';
 
 /** A digit that is not part of a longer number. It is tested before any normalisation. */
-const SINGLE_DIGIT_HINT = /[1-8１-８①-⑧⑴-⑻](?<![0-9].)(?![0-9])/;
+const SINGLE_DIGIT_PRECHECK = /[1-8１-８①-⑧⑴-⑻](?<![0-9].)(?![0-9])/;
 const hasOnlyNumbers = createVocabularyCheck('[1-8](?![0-9])', '\\+', RELATION);
+/** "both 1 and 2 are fast" */
+const startsWithNumberPair = createLookahead(
+  `${QUANTIFIER} \\(?[1-8]\\)? (?:${CONJUNCTION}|&) \\(?[1-8]\\)? `,
+);
 /** "3, 1, 2" */
 const NUMBER_SEQUENCE = /^[1-8 ,、()]+$/;
 /** Numbers that are values: the output "1 2 3", the sum "1+2" and the point "(1, 2)". */
@@ -40,9 +44,9 @@ function findNumbers(text: string, pattern: RegExp): string[] {
 
 /** True when option refers to other options by number, as "Both 1 and 2" does unless the stem lists 1 and 2. */
 export function citesNumbers(option: string, { stem, options }: QuestionText): boolean {
-  if (!SINGLE_DIGIT_HINT.test(option) || CIRCLED_NUMBER_LIST.test(option)) return false;
+  if (!SINGLE_DIGIT_PRECHECK.test(option) || CIRCLED_NUMBER_LIST.test(option)) return false;
   const text = normalizeOption(option);
-  if (NUMERIC_VALUE.test(text) || !hasOnlyNumbers(text)) return false;
+  if (NUMERIC_VALUE.test(text) || !(hasOnlyNumbers(text) || startsWithNumberPair(text))) return false;
   const numbers = [...new Set(text.match(STANDALONE_NUMBER))];
   if (numbers.length < 2 && !RELATION_WORD.test(text)) return false;
   if (numbers.some((number) => Number(number) > options.length)) return false;
@@ -52,7 +56,7 @@ export function citesNumbers(option: string, { stem, options }: QuestionText): b
 
 /** True when explanation gives the answer as an in-range number that is in neither the stem nor an option. */
 export function citesAnswerNumber(explanation: string, { stem, options }: QuestionText): boolean {
-  if (!SINGLE_DIGIT_HINT.test(explanation)) return false;
+  if (!SINGLE_DIGIT_PRECHECK.test(explanation)) return false;
   const numbers = findNumbers(explanation, ANSWER_NUMBER).filter(
     (number) => Number(number) <= options.length,
   );

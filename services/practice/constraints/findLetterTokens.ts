@@ -70,6 +70,7 @@ function canBeLabels(run: string, isLowercase: boolean): boolean {
 
 /** True when the words before run present it as a label: "option a", but not "answer a question". */
 function isIntroducedAsLabel(text: string, startIndex: number, run: string): boolean {
+  if (startIndex === 0) return false;
   const before = normalizeText(text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex));
   if (run === 'a') return endsWithOptionNoun(before) && !endsWithAnswerVerb(before);
   return endsWithOptionNoun(before) || endsWithAnswerLabel(before);

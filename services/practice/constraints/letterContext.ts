@@ -34,6 +34,8 @@ const OUTCOME = joinWords({
   id: 'sesuai',
 });
 
+const CONDITION = joinWords({ en: 'if|given|assuming', zh: '如果|若|假[设設]', vi: 'nếu', id: 'jika' });
+
 const CLAUSE_END = `(?: ?(?:$|[,.;:!?。\\n()\\]】–—]|${CLAUSE_CONNECTOR})| - )`;
 const LINKING_WORDS = `(?: ?(?:${COPULA}|${MODIFIER}|${ITEM_NOUN}|${OPTION_NOUN}|an? )){0,5} ?`;
 
@@ -61,6 +63,7 @@ const endsAtPunctuation = createLookbehind('(?:^|[,.;:!?。\\n)\\]】•→⇒�
 const startsWithLabelPunctuation = createLookahead(' ?[:.、)–—]', ' - ');
 
 export const startsAtClauseEnd = createLookahead(CLAUSE_END);
+const endsWithCondition = createLookbehind(`${CONDITION} ?`);
 const endsWithClauseOpener = createLookbehind(`${CLAUSE_OPENER} ?`);
 
 /** True when no noun precedes list: "so B", but not "vitamin B". */
@@ -71,6 +74,11 @@ export function isAtClauseStart({ before }: LetterList): boolean {
 /** True when an adjacent noun says that list starts or ends with an option: "option B", "B项". */
 export function isNamedAsOption({ before, after }: LetterList): boolean {
   return endsWithOptionNoun(before) || startsWithOptionNoun(after);
+}
+
+/** True for "if A is wrong", where the letter may be an option or a proposition. */
+export function isConditionalVerdict({ before, after }: LetterList): boolean {
+  return endsWithCondition(before) && startsWithVerdict(after);
 }
 
 /** True when list is the first end of a range: "A–C", "A项至C项". */

@@ -34,7 +34,7 @@ const ZH_QUANTITY = `(?:[都均皆全各任兼无無没沒]|所有|之一|共同
 
 /** Phrases that refer to the other options wherever they are, whatever subject matter accompanies them. */
 const SUMMARY_PHRASE = compileAlternatives([
-  ` (?:of the|of|the) (?<=\\b${EN_QUANTITY} (?:of |the )+)(?:${DIRECTION}|${OPTION_NOUN})(?![ -]average| [0-9])`, // all of the above methods work
+  ` (?:of the|of|the) (?<=\\b${EN_QUANTITY} (?:of |the ){1,2})(?:${DIRECTION}|${OPTION_NOUN})(?![ -]average| [0-9])`, // all of the above methods work
   `the above(?:$|[,;]| (?:${COPULA}|${OPTION_NOUN}|${COUNT}|and|all))`, // depends on the above
   `[以上前][上述列](?<=(?:^|[,(是非除含括备備有合足于於])(?:以上|上述|上列|前述))(?![海级級帝市])(?:.{0,8}${ZH_QUANTITY}|(?<=...)$)`, // 以上方法均可行
 ]);

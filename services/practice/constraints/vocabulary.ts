@@ -66,7 +66,7 @@ export const DIRECTION = joinWords({
 
 /** A word that defines one option by another: "all except A", "同A". */
 export const RELATION = joinWords({
-  en: 'except|excluding|but|other than|apart from|same as|opposite of|unlike',
+  en: 'except|excluding|besides|but|other than|apart from|same as|opposite of|unlike',
   zh: '除了|除|相同|相反|同',
   vi: 'ngoại trừ|trừ|giống',
   id: 'kecuali|selain|sama dengan',
