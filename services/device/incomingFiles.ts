@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import type { IncomingFiles } from '@/types/services';
 
-import { createSourceFile, isContentUri } from './sourceFile';
+import { createSourceFile } from './sourceFile';
 
 /**
  * Returns and clears the latest URL that the system opened in the app. getInitialURL cannot be cleared,
@@ -27,7 +27,7 @@ function consumeSharedUris(): string[] {
 
 /** False for links in the app's own scheme, such as the one that announces a SEND intent. */
 function isFileUri(uri: string | null): uri is string {
-  return uri !== null && (isContentUri(uri) || uri.startsWith('file://'));
+  return uri !== null && /^(content|file):\/\//.test(uri);
 }
 
 export const incomingFiles: IncomingFiles = {

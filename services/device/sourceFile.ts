@@ -1,38 +1,22 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
-import { MAX_FILE_BYTES } from '@/constants/limits';
-import { ImportError } from '@/services/import/importError';
 import type { SourceFile } from '@/types/services';
 
 /** Where iOS puts its copies of picked and incoming files, relative to the app's container. */
 const COPY_DIRECTORIES = ['tmp/', 'Documents/Inbox/'];
 const SUPPORTED_EXTENSION = /\.(docx?|tiku)$/i;
 
-export function isContentUri(uri: string): boolean {
-  return uri.startsWith('content://');
-}
-
 /** The last segment of a content URI is often a row id such as "msf:1042", which is not a name. */
 function getNameFromUri(file: File): string | null {
   return SUPPORTED_EXTENSION.test(file.name) ? file.name : null;
 }
 
-/** File.open rejects most content providers, so the whole content is read and then truncated. */
-async function readContentBytes(file: File, maxByteCount: number): Promise<Uint8Array> {
-  const { size } = file;
-  if (size > Math.max(maxByteCount, MAX_FILE_BYTES)) {
-    throw new ImportError('fileTooLarge', `size=${size} exceeds MAX_FILE_BYTES=${MAX_FILE_BYTES}`);
-  }
+/**
+ * Loads the whole file, so callers check size first: File.open, the only partial read, rejects the
+ * content providers of most apps.
+ */
+async function readBytes(file: File, maxByteCount: number): Promise<Uint8Array> {
   return (await file.bytes()).subarray(0, maxByteCount);
-}
-
-async function readLocalBytes(file: File, maxByteCount: number): Promise<Uint8Array> {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    return handle.readBytes(maxByteCount);
-  } finally {
-    handle.close();
-  }
 }
 
 /** Decided by location, because another app can send the URI of any file, including the database. */
@@ -55,7 +39,6 @@ function deleteTemporaryCopy(file: File): void {
 export function createSourceFile(uri: string, displayName?: string): SourceFile {
   try {
     const file = new File(uri);
-    const readBytes = isContentUri(uri) ? readContentBytes : readLocalBytes;
     return {
       name: displayName || getNameFromUri(file),
       // Android's document providers report an unknown size as 0.

@@ -10,8 +10,8 @@ type WorkerModule = typeof import('./runParseJob');
  */
 export function startParseJob(job: ParseJob): void {
   'worklet';
-  // A top-level import would load the parser in the app's runtime too. The path must be relative and
-  // outside any try block, where Metro would treat an unresolved module as optional.
+  // A top-level import would load the parser in the app's runtime, where the worker cannot call it. The path
+  // must be relative and outside any try block, where Metro would treat an unresolved module as optional.
   Promise.resolve()
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     .then(() => (require('./runParseJob') as WorkerModule).runParseJob(job))
