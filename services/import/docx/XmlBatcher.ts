@@ -1,7 +1,7 @@
 import { assertWithinLimit } from '../contentLimits';
 import { ImportError } from '../importError';
-import { createXmlCompactor } from './createXmlCompactor';
-import { MAX_XML_DEPTH } from './xml';
+import { MAX_XML_DEPTH, parseXml, type XmlElement } from './xml';
+import { XmlCompactor } from './XmlCompactor';
 
 /** The empty element that ends every batch but the last. Its ancestors go on in the next batch. */
 export const BATCH_END_ELEMENT = 'batchEnd';
@@ -11,12 +11,15 @@ export const CONTINUED_ATTRIBUTE = 'continued';
 const BATCH_LENGTH = 16 * 1024;
 
 /** A batch ends only after one of these, so never between an element and its properties. */
-const BOUNDARY_ELEMENT = /(^|:)(p|r|tr|style|abstractNum|num|Relationship)$/;
+const BOUNDARY_ELEMENT = /(^|:)(p|r|run\d*|tr|style|abstractNum|num|Relationship)$/;
 /** Besides the root, only these may span batches. */
 const SPLITTABLE_ELEMENT = /(^|:)(body|tbl|tr|tc|p|sdt|sdtContent|customXml|ins)$/;
 
 /** A tag, with its leading slash and its name. Comments and CDATA sections match with no name. */
 const TAG = /<(\/?)([\w:.-]+)[^<>"]*(?:"[^<"]*"[^<>"]*)*>|<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)/g;
+
+/** Parses one batch and returns its root element. */
+export type BatchParser = () => XmlElement;
 
 /**
  * Compacts the streamed text of an XML part and splits it into small well-formed documents, so that
@@ -25,12 +28,11 @@ const TAG = /<(\/?)([\w:.-]+)[^<>"]*(?:"[^<"]*"[^<>"]*)*>|<!--[^]*?(?:-->|$)|<!\
 export class XmlBatcher {
   paragraphCount = 0;
   private readonly batches: string[] = [];
-  private readonly compactXml = createXmlCompactor();
+  private readonly compactor = new XmlCompactor();
   private readonly openNames: string[] = [];
   private hasRoot = false;
   private incompleteText = '';
   private currentBatch = '';
-  private characterCount = 0;
 
   appendText(text: string): void {
     // Whole paragraphs compact best. The start of any tag is also a safe boundary.
@@ -42,21 +44,22 @@ export class XmlBatcher {
       this.appendFragment(this.incompleteText + text.slice(0, boundaryIndex));
       this.incompleteText = text.slice(boundaryIndex);
     }
-    assertWithinLimit('characterCount', this.characterCount + this.incompleteText.length);
+    assertWithinLimit('characterCount', this.compactor.characterCount + this.incompleteText.length);
     assertWithinLimit('paragraphCount', this.paragraphCount);
   }
 
-  finishBatches(): string[] {
+  finishBatches(): BatchParser[] {
     this.appendFragment(this.incompleteText);
     if (!this.hasRoot || this.openNames.length > 0) {
       throw new ImportError('damaged', `XML is truncated at openNames=[${this.openNames.join(', ')}]`);
     }
-    return [...this.batches, this.currentBatch];
+    return [...this.batches, this.currentBatch].map(
+      (xml) => () => this.compactor.expandElement(parseXml(xml)),
+    );
   }
 
   private appendFragment(fragment: string): void {
-    const xml = this.compactXml(fragment);
-    this.characterCount += xml.length;
+    const xml = this.compactor.compactXml(fragment);
 
     let startIndex = 0;
     TAG.lastIndex = 0;

@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../checkpoint';
 import { ImportError } from '../importError';
-import { findChildren, parseXml, type XmlElement } from './xml';
-import { XmlBatcher } from './XmlBatcher';
+import { findChildren, type XmlElement } from './xml';
+import { type BatchParser, XmlBatcher } from './XmlBatcher';
 import { normalizePath, streamEntryText, type ZipArchive, type ZipEntry } from './zipArchive';
 
 interface DocumentParts {
@@ -11,7 +11,7 @@ interface DocumentParts {
 }
 
 interface BatchedPart {
-  batches: string[];
+  batchParsers: BatchParser[];
   paragraphCount: number;
 }
 
@@ -24,7 +24,7 @@ export async function readPartBatches(entry: ZipEntry, checkpoint: Checkpoint): 
     batcher.appendText(text);
     return checkpoint(0);
   });
-  return { batches: batcher.finishBatches(), paragraphCount: batcher.paragraphCount };
+  return { batchParsers: batcher.finishBatches(), paragraphCount: batcher.paragraphCount };
 }
 
 /** Returns the root element of a part with all of its children, or undefined if there is no entry. */
@@ -34,8 +34,8 @@ export async function readPartRoot(
 ): Promise<XmlElement | undefined> {
   if (!entry) return undefined;
   const batchRoots: XmlElement[] = [];
-  for (const batch of (await readPartBatches(entry, checkpoint)).batches) {
-    batchRoots.push(parseXml(batch));
+  for (const parseBatch of (await readPartBatches(entry, checkpoint)).batchParsers) {
+    batchRoots.push(parseBatch());
     await checkpoint(0);
   }
   return { ...batchRoots[0], children: batchRoots.flatMap((root) => root.children) };

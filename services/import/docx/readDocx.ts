@@ -4,7 +4,6 @@ import { BodyReader } from './BodyReader';
 import { findDocumentParts, readPartBatches, readPartRoot } from './packageParts';
 import { parseNumbering } from './parseNumbering';
 import { parseStyles } from './parseStyles';
-import { parseXml } from './xml';
 import { openZipArchive } from './zipArchive';
 
 /** Reads the body of an Office Open XML document (ECMA-376). */
@@ -16,13 +15,13 @@ export async function readDocx(
   const parts = await findDocumentParts(await openZipArchive(bytes), checkpoint);
   const styles = parseStyles(await readPartRoot(parts.styles, checkpoint));
   const getNextLabel = parseNumbering(await readPartRoot(parts.numbering, checkpoint));
-  const { batches, paragraphCount } = await readPartBatches(parts.document, checkpoint);
+  const { batchParsers, paragraphCount } = await readPartBatches(parts.document, checkpoint);
   onParagraphCount(paragraphCount);
 
   const bodyReader = new BodyReader(styles, getNextLabel);
-  for (const [index, batch] of batches.entries()) {
-    bodyReader.readBatch(parseXml(batch));
-    await checkpoint((index + 1) / batches.length);
+  for (const [index, parseBatch] of batchParsers.entries()) {
+    bodyReader.readBatch(parseBatch());
+    await checkpoint((index + 1) / batchParsers.length);
   }
   return bodyReader.finishParagraphs();
 }

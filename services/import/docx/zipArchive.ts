@@ -4,19 +4,20 @@ import JSZip from 'jszip';
 
 import { assertWithinLimit } from '../contentLimits';
 import { ImportError } from '../importError';
+import { createUtf8Decoder } from './createUtf8Decoder';
 
 const END_RECORD_SIGNATURE = 'PK\x05\x06';
 const END_RECORD_ENTRY_COUNT_OFFSET = 10;
 const ZIP64_ENTRY_COUNT = 0xffff;
 
 /** Output below this size is harmless at any compression ratio. */
-const MIN_RATIO_CHECK_LENGTH = 4 * 1024 * 1024;
+const MIN_RATIO_CHECK_SIZE = 4 * 1024 * 1024;
 
 /** Adds the members that jszip's type declarations leave out. */
 export interface ZipEntry extends JSZip.JSZipObject {
   /** The central directory's values. An empty entry has none. */
   _data: { compressedSize?: number; uncompressedSize?: number; crc32?: number };
-  internalStream(type: 'string'): JSZip.JSZipStreamHelper<string>;
+  internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
 }
 
 /** The file entries by normalized path. */
@@ -64,20 +65,20 @@ export async function streamEntryText(
   const declaredSize = uncompressedSize >>> 0;
   assertWithinLimit('partByteCount', declaredSize);
 
-  const pendingTexts: string[] = [];
-  let inflatedLength = 0;
-  let consumedByteCount = 0;
+  const pendingChunks: Uint8Array[] = [];
+  let inflatedSize = 0;
+  let consumedSize = 0;
   let hasEnded = false;
   let streamError: Error | undefined;
   let notifyReader = (): void => {};
 
   // jszip calls these listeners from a timer, where a throw would abort the worker. They only record.
-  const stream = entry.internalStream('string');
-  stream.on('data', (text, { percent }) => {
+  const stream = entry.internalStream('uint8array');
+  stream.on('data', (chunk, { percent }) => {
     stream.pause();
-    pendingTexts.push(text);
-    inflatedLength += text.length;
-    consumedByteCount = (compressedSize * percent) / 100;
+    pendingChunks.push(chunk);
+    inflatedSize += chunk.length;
+    consumedSize = (compressedSize * percent) / 100;
     notifyReader();
   });
   stream.on('error', (error) => {
@@ -89,21 +90,22 @@ export async function streamEntryText(
     notifyReader();
   });
 
+  const decodeChunk = createUtf8Decoder();
   let checksum = 0;
   while (!hasEnded && !streamError) {
     await new Promise<void>((resolve) => {
       notifyReader = resolve;
       stream.resume();
     });
-    if (inflatedLength > MIN_RATIO_CHECK_LENGTH) {
-      assertWithinLimit('compressionRatio', inflatedLength / consumedByteCount);
+    if (inflatedSize > MIN_RATIO_CHECK_SIZE) {
+      assertWithinLimit('compressionRatio', inflatedSize / consumedSize);
     }
-    if (inflatedLength > declaredSize) {
+    if (inflatedSize > declaredSize) {
       throw new ImportError('damaged', `${entry.name} inflates past declaredSize=${declaredSize}`);
     }
-    for (const text of pendingTexts.splice(0)) {
-      checksum = CRC32.str(text, checksum);
-      await consumeText(text);
+    for (const chunk of pendingChunks.splice(0)) {
+      checksum = CRC32.buf(chunk, checksum);
+      await consumeText(decodeChunk(chunk));
     }
   }
 
