@@ -24,6 +24,11 @@ const NAMESPACES = Object.entries({
 /** A fixed date makes the bytes reproducible, which the seeded mutation tests need. */
 const ENTRY_DATE = new Date('2020-01-01T00:00:00Z');
 
+const ONE_PIXEL_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGOw6QkAAAIgARkvcGELAAAAAElFTkSuQmCC',
+  'base64',
+);
+
 /** The XML inside `w:body`, `w:styles` and `w:numbering`. */
 export interface DocxContent {
   body: string;
@@ -43,7 +48,7 @@ function createPartXml(rootName: string, content: string): string {
   return `${XML_DECLARATION}<w:${rootName} ${NAMESPACES}>${content}</w:${rootName}>`;
 }
 
-/** Returns the text of each part of a .docx package, by path. */
+/** Returns the text of each XML part of a .docx package, by path. */
 export function createDocxParts({ body, styles = '', numbering = '' }: DocxContent): Record<string, string> {
   return {
     '[Content_Types].xml':
@@ -59,6 +64,7 @@ export function createDocxParts({ body, styles = '', numbering = '' }: DocxConte
     'word/_rels/document.xml.rels': createRelationshipsXml({
       styles: 'styles.xml',
       numbering: 'numbering.xml',
+      image: 'media/image.png',
     }),
     'word/styles.xml': createPartXml('styles', styles),
     'word/numbering.xml': createPartXml('numbering', numbering),
@@ -74,7 +80,7 @@ export function buildZip(contentsByPath: Record<string, string | Uint8Array>): P
 }
 
 export function buildDocxFromXml(content: DocxContent): Promise<Uint8Array> {
-  return buildZip(createDocxParts(content));
+  return buildZip({ ...createDocxParts(content), 'word/media/image.png': ONE_PIXEL_PNG });
 }
 
 /** Builds a .docx with one plain paragraph for each line. */
