@@ -89,9 +89,8 @@ export function optionCitesLetters(
   if (namesOption(lists)) return true;
 
   const inRangeLists = lists.filter((list) => isListInRange(list, optionCount));
-  const optionIndexes = getOptionIndexes(inRangeLists);
   const isLettersOnly = inRangeLists.length === lists.length && hasOnlyLetters(normalizeOption(option));
-  if (isLettersOnly && new Set(optionIndexes).size >= 2) return true;
+  if (isLettersOnly && new Set(getOptionIndexes(inRangeLists)).size >= 2) return true;
 
   // "A only" and "not B" cite an option, whereas "C" alone is a value.
   const isQualifiedLetter = isLettersOnly && NON_LABEL_LETTER.test(option);

@@ -19,7 +19,8 @@ const ORDINAL_LIST = new RegExp(
 /** True when folded text refers to an option by its position: "the first option", "option 2", "前两项". */
 export const citesPosition = createPhraseMatcher([
   {
-    precheck: /\b(?=[a-p])(?:option|choice|a(?:nswer|lternative|bove)|previous|but\s+the|except)/,
+    precheck:
+      /\b(?=[a-p])(?:option|choice|a(?:nswer(?<!(?:the|correct) answer(?= is))|lternative|bove)|previous|but\s+the|except)/,
     phrases: [
       `\\b${EN_NOUN}s?\\b(?<=\\b(?:${EN_ORDINAL}|${EN_RELATIVE})${EN_COUNT} \\w+)(?<!first choice(?= of| for| drug))`, // the last two choices
       `\\b${EN_NOUN}s? (?:number |no\\. ?|[#(])?(?:[1-8]|one|two|three|four)\\b(?![.,][0-9]| of | questions?)`, // option 2
@@ -38,7 +39,7 @@ export const citesPosition = createPhraseMatcher([
     ],
   },
   {
-    precheck: /\b(?=[c-p])(?:chọn|lời|như|phương|pilihan|opsi|jawaban)|đáp/,
+    precheck: /[đọờư]|\b(?=[jop])(?:pilihan|opsi|jawaban)/,
     phrases: [
       `${VI_NOUN} (?:${VI_POSITION}(?! tư)|(?:số )?[1-8](?![0-9]))|^như trên`, // đáp án đầu tiên
       `\\b(?:pilihan|opsi|jawaban) (?:yang )?(?:${ID_POSITION}|(?:nomor )?[1-8])\\b`, // pilihan kedua

@@ -46,9 +46,12 @@ function joinTokens(
   return chains;
 }
 
+function isComma(separator: string): boolean {
+  return COMMA_SEPARATOR.test(separator);
+}
+
 /** True for "A, B and C". False for "A and B, C" and "AB, CD", whose commas separate two lists. */
 function isSingleList({ tokens, letters, separators }: TokenChain): boolean {
-  const isComma = (separator: string): boolean => COMMA_SEPARATOR.test(separator);
   if (!separators.some(isComma)) return true;
   return (
     letters.length === tokens.length && separators.slice(0, -1).every(isComma) && !separators.includes('、')
@@ -60,8 +63,6 @@ export function findTokenChains(text: string, tokens: LetterToken[]): TokenChain
   const chains = joinTokens(text, tokens, (separator) => SEPARATOR.test(separator));
   if (chains.every(isSingleList)) return chains;
   return chains.flatMap((chain) =>
-    isSingleList(chain)
-      ? chain
-      : joinTokens(text, chain.tokens, (separator) => !COMMA_SEPARATOR.test(separator)),
+    isSingleList(chain) ? chain : joinTokens(text, chain.tokens, (separator) => !isComma(separator)),
   );
 }

@@ -103,8 +103,9 @@ export function isInOneClause(list: LetterList): boolean {
 export function isExplicitReference(list: LetterList): boolean {
   const { before, after, tokens } = list;
   if (tokens.some((token) => token.isWordLike)) return false;
-  if (endsWithOptionNoun(before) && isInOneClause(list)) return true;
-  if (endsWithOptionNoun(before) || endsWithAnswerPhrase(before)) {
+  const followsOptionNoun = endsWithOptionNoun(before);
+  if (followsOptionNoun && isInOneClause(list)) return true;
+  if (followsOptionNoun || endsWithAnswerPhrase(before)) {
     return startsAtClauseEnd(after) || startsWithOptionNoun(after) || startsWithVerdict(after);
   }
   if (list.isBracketed && tokens[0].isLowercase) return false;

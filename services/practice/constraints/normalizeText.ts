@@ -2,6 +2,7 @@
 const UNSTABLE_CHARACTER = /[^\n -~À-ĩũơưẠ-ỹ、。\u4e00-\u9fff]/;
 /** A combining accent, or a full-width letter or digit. */
 const UNNORMALIZED_WORD_CHARACTER = /[\u0300-\u036f０-９Ａ-ｚ]/;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const IRREGULAR_WHITESPACE = /\s{2,}|[\t\r\v\f]/g;
 const FINAL_PUNCTUATION = ' \n.,;:!?。、';
 
@@ -15,6 +16,7 @@ export function foldText(text: string): string {
 
 /** Returns text in NFKC and lowercase, with each run of whitespace reduced to one space or one newline. */
 export function normalizeText(text: string): string {
+  if (PRINTABLE_ASCII.test(text) && !text.includes('  ')) return text.toLowerCase();
   const composedText = UNSTABLE_CHARACTER.test(text) ? text.normalize('NFKC') : text;
   return composedText.toLowerCase().replace(IRREGULAR_WHITESPACE, (run) => (run.includes('\n') ? '\n' : ' '));
 }

@@ -15,7 +15,7 @@ import {
 /** Every summary option has a keyword of one of these patterns. */
 const SUMMARY_PRECHECKS = [
   /\b(?=[a-t])(?:a(?:ll|ny|bove)|no(?:ne)?|n?either|both|e(?:ach|very\w*|lse)|others?|the(?:se|m)|first|listed)\b/,
-  /^.{0,12}[都均皆全者其前上下所兼无無没沒]/,
+  /^.{0,12}(?:[都均皆兼]|以 ?上|[上前] ?[述列面]|前[两兩二三四五2-5]|全 ?[部对對错錯是不选選正]|[两兩二三四]者|其[他它余餘]|所有)|^\s*[无無没沒]/,
   /[ảềọ]|không|trên|khác/,
   /\b(?=[adklst])(?:semua|seluruh|ke(?:dua|tiga|empat)|duanya|lainnya|tidak|(?:di)?atas)/,
 ];
