@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../checkpoint';
 
-const BATCH_SIZE = 100;
+export const BATCH_SIZE = 100;
 
 /** Returns a checkpoint that maps a fraction in [0, 1] to [start, end] of the given checkpoint. */
 export function scaleCheckpoint(checkpoint: Checkpoint, start: number, end: number): Checkpoint {

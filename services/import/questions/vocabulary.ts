@@ -14,8 +14,9 @@ export const QUESTION_WORDS: WordTable = {
 
 /** `Answer: B`, `【答案】B` */
 export const ANSWER_LABELS: WordTable = {
-  en: `answer, answers, answer(s), ans, key, answer key, correct, correct answer, correct answers, correct ans,
-    correct option, correct choice, right answer, model answer, the answer, the correct answer, the correct answers`,
+  en: `answer, answers, answer(s), ans, key, answer key, correct, correct answer, correct answers,
+    correct ans, correct option, correct choice, right answer, model answer, the answer,
+    the correct answer, the correct answers`,
   zh: '答, 答案, 正确答案, 参考答案, 标准答案, 本题答案, 试题答案, 正确选项, 正確答案, 參考答案, 標準答案',
   vi: 'đáp án, đáp án đúng, đa, chọn, chọn đáp án, trả lời, dap an',
   id: 'jawab, jawaban, jawaban benar, jawaban yang benar, kunci, kunci jawaban',
@@ -61,12 +62,15 @@ export const EXPLANATION_LABELS: WordTable = {
 
 /** `Diff: 1`, `Your Answer: C`. A word that is also an answer label is metadata unless an answer follows. */
 export const METADATA_LABELS: WordTable = {
-  en: `your answer, my answer, selected answer, diff, dif, difficulty, difficulty level, level, pts, points, marks,
-    score, ref, page ref, reference, references, obj, objective, learning objective, learning objectives, lo, top,
-    topic, topics, skill, section, chapter, nat, sta, msc, key, keywords, aacsb, bloom's, bloom’s, blooms,
-    accessibility, category, type, question type, questionid, question id`,
-  zh: `我的答案, 你的答案, 您的答案, 学生答案, 考生答案, 分数, 分值, 得分, 难度, 难易度, 难易程度, 知识点, 考点,
-    能力水平, 题号, 题型, 章节, 所属章节, 来源, 出处, 标签, 关键字`,
+  en: `your answer, my answer, selected answer, student answer, given answer, marked answer, wrong answer,
+    wrong answers, incorrect answer, incorrect answers, diff, dif, difficulty, difficulty level, level,
+    pts, points, marks, score, ref, page ref, reference, references, obj, objective,
+    learning objective, learning objectives, lo, top, topic, topics, skill, section, chapter, nat, sta,
+    msc, key, keywords, aacsb, bloom's, bloom’s, blooms, accessibility, category, type, question type,
+    questionid, question id`,
+  zh: `我的答案, 你的答案, 您的答案, 学生答案, 考生答案, 错误答案, 易错答案, 原答案, 分数, 分值, 得分,
+    难度, 难易度, 难易程度, 知识点, 考点, 能力水平, 题号, 题型, 章节, 所属章节, 来源, 出处, 标签,
+    关键字`,
   vi: 'mức độ, độ khó, điểm, chủ đề',
   id: 'skor, bobot, nilai, tingkat kesulitan, materi, indikator',
 };
@@ -81,9 +85,10 @@ export const SCORE_UNITS: WordTable = {
 
 /** Whole lines that web pages and exam papers add around the questions. */
 export const IGNORED_LINES: WordTable = {
-  en: `view answer, show answer, hide answer, discuss, workspace, view answer discuss in forum workspace report,
-    select one, select one or more, options, question text, flag question, end of test, end of paper,
-    answer & explanation, advertisement, not yet answered`,
+  en: `view answer, show answer, hide answer, discuss, workspace,
+    view answer discuss in forum workspace report, select one, select one or more, options,
+    question text, flag question, end of test, end of paper, answer & explanation, advertisement,
+    not yet answered`,
   zh: '查看答案, 显示答案, 查看解析, 选项, ai讲解',
   vi: 'hết, xem đáp án, hiển thị đáp án',
   id: 'selamat mengerjakan, lihat jawaban',
@@ -98,9 +103,18 @@ export const KEY_HEADINGS: WordTable = {
   id: 'jawaban, kunci, kunci jawaban',
 };
 
+/** Words that make such a line an instruction instead: `Choose the correct answer` */
+export const INSTRUCTION_WORDS: WordTable = {
+  en: 'choose, select, pick, mark the, write, circle, tick, your, short answer, long answer',
+  zh: '请, 选出, 选择正确, 选择一个, 写出, 填写',
+  vi: 'chọn, khoanh',
+  id: 'pilihlah, berilah',
+};
+
 /** Followed by a number: `Unit II`, `Chương 3` */
 export const CHAPTER_WORDS: WordTable = {
-  en: 'chapter, unit, part, section, module, lesson, lecture, week, test, practice test, quiz, exam, paper, set',
+  en: `chapter, unit, part, section, module, lesson, lecture, week, test, practice test, quiz, exam,
+    paper, set`,
   zh: '试卷, 练习, 习题, 单元, 专题, 模块, 项目, 模拟题, 模拟试题, 测试题, 自测题, 练习题',
   vi: 'chương, phần, bài, đề, đề số, mã đề',
   id: 'bab, bagian, paket',
@@ -133,10 +147,11 @@ export const TRUE_FALSE_HEADINGS: WordTable = {
 
 /** Sections of fill-in and essay items. */
 export const FREE_TEXT_HEADINGS: WordTable = {
-  en: `fill in the blank, fill in the blanks, fill-in-the-blank, fill-in, completion, short answer, short answers,
-    short-answer, long answer, essay, essays, matching, problems`,
-  zh: `填空, 简答, 问答, 论述, 简述, 名词解释, 计算, 分析题, 案例分析, 案例题, 材料题, 应用题, 综合题, 设计题,
-    编程题, 程序题, 操作题, 证明题, 作图题, 探究题, 思考题, 解答题, 辨析题, 实验题, 写作, 作文, 翻译, 簡答, 問答, 填充`,
+  en: `fill in the blank, fill in the blanks, fill-in-the-blank, fill-in, completion, short answer,
+    short answers, short-answer, long answer, essay, essays, matching, problems`,
+  zh: `填空, 简答, 问答, 论述, 简述, 名词解释, 计算, 分析题, 案例分析, 案例题, 材料题, 应用题, 综合题,
+    设计题, 编程题, 程序题, 操作题, 证明题, 作图题, 探究题, 思考题, 解答题, 辨析题, 实验题, 写作, 作文,
+    翻译, 簡答, 問答, 填充`,
   vi: 'tự luận, điền khuyết, điền vào chỗ trống, trả lời ngắn',
   id: 'esai, essai, uraian, isian, isian singkat',
 };

@@ -2,6 +2,7 @@ import type { ClassifiedLine } from '../classify/classifiedLine';
 import { LETTER_WITH_TEXT } from '../classify/fieldLabels';
 import type { Heading, SectionKind } from '../classify/headings';
 import { createKeyEntry, type KeyEntry, matchDigitKeyEntries } from '../classify/keyEntries';
+import { parseAnswerValue } from '../text/answerValue';
 import { endsWithSlot } from '../text/sentences';
 import { type Chapters, enterChapter } from './block';
 import { isAnswerSequence } from './keyStart';
@@ -95,7 +96,8 @@ function readNumberedLine(reader: KeyReader, lines: ClassifiedLine[], index: num
 
   const { entry } = reader;
   const isNextEntry = !entry || value === entry.number + 1 || hasOwnAnswer(lines, index);
-  const hasProse = entry !== null && (entry.explanationLines.length > 0 || entry.answerText.length !== 1);
+  const hasProse =
+    entry !== null && (entry.explanationLines.length > 0 || !parseAnswerValue(entry.answerText));
   const isSubQuestion = style === 'parenthesized' && hasProse;
   const statesAnswer = answerText === '' || LETTER_WITH_TEXT.test(line.folded.slice(end).trim());
   if (
@@ -138,7 +140,7 @@ export function readKeyLine(reader: KeyReader, lines: ClassifiedLine[], index: n
     return true;
   }
   if (line.kind === 'numbered' || isExpectedNumber) return readNumberedLine(reader, lines, index);
-  const isInExplanation = Boolean(reader.entry?.explanationLines.length);
+  const isInExplanation = Boolean(reader.entry?.explanationLines.length) && !line.folded.endsWith('?');
   if (line.kind === 'text' && !isInExplanation && (hasOwnOptions(lines, index) || endsWithSlot(line.folded)))
     return false;
   if (reader.entry) continueEntry(reader.entry, line);

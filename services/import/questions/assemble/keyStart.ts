@@ -1,5 +1,6 @@
 import type { ClassifiedLine } from '../classify/classifiedLine';
-import { parseAnswerValue } from '../text/answerValue';
+import { LETTER_WITH_TEXT } from '../classify/fieldLabels';
+import { isAscending, parseAnswerValue } from '../text/answerValue';
 import type { Block } from './block';
 import { findNextNumber, findStructure, hasOwnOptions, measureNumberRun } from './lookahead';
 
@@ -12,6 +13,13 @@ export function isAnswerSequence(line: ClassifiedLine | undefined): boolean {
   return (
     line?.kind === 'text' && (ANSWER_SEQUENCE.test(line.folded) || parseAnswerValue(line.folded) !== null)
   );
+}
+
+/** `ACD` is the answer of one question, whereas `BADC` holds the answers of four. */
+function isAscendingValue(folded: string): boolean {
+  const letters = folded.replace(/[^A-H]/g, '');
+  const kind = parseAnswerValue(folded)?.kind;
+  return kind === 'letters' ? isAscending(letters) : kind !== undefined;
 }
 
 /** `1.` directly followed by `Answer: B`, with no stem and no options */
@@ -28,22 +36,25 @@ function isLabelledEntry(lines: ClassifiedLine[], line: ClassifiedLine): boolean
 /** Tells the heading of a key from an answer label whose value is on the next line. */
 export function isKeyHeadingAt(lines: ClassifiedLine[], index: number, block: Block | null): boolean {
   const line = lines[index];
-  if (!line.isKeyHeading) return false;
+  if (!line.isKeyHeading || parseAnswerValue(line.fieldValue) || LETTER_WITH_TEXT.test(line.fieldValue))
+    return false;
+  const lastValue = block?.number?.value ?? 1;
   if (isAnswerSequence(lines[index + 1])) {
-    return isAnswerSequence(lines[index + 2]) || parseAnswerValue(lines[index + 1].folded) === null;
+    if (line.kind === 'answer' && findNextNumber(lines, index)?.value === lastValue + 1) return false;
+    return isAnswerSequence(lines[index + 2]) || !isAscendingValue(lines[index + 1].folded);
   }
+
   const next = findStructure(lines, index, ({ kind }) => kind !== 'heading');
-  if (!next || parseAnswerValue(line.fieldValue)) return false;
-  if (next.keyEntries.length > 0 || isLabelledEntry(lines, next)) return true;
-  const isModelAnswerLabel =
-    block?.part === 'stem' && line.kind !== 'text' && lines[index + 1].kind !== 'heading';
-  const isQuestion = next.openingLabel !== null || lines[next.nextStructureIndex]?.kind === 'option';
-  return (
-    next.kind === 'numbered' &&
-    !isQuestion &&
-    !isModelAnswerLabel &&
-    next.numbers[0].value <= (block?.number?.value ?? 1)
-  );
+  if (next && (next.keyEntries.length > 0 || isLabelledEntry(lines, next))) return true;
+  if (next?.kind !== 'numbered' || next.numbers[0].value > lastValue) return false;
+  if (next.openingLabel || lines[next.nextStructureIndex]?.kind === 'option') return false;
+  if (
+    lines[index + 1].kind === 'heading' ||
+    LETTER_WITH_TEXT.test(next.folded.slice(next.numbers[0].end).trim())
+  )
+    return true;
+  // Below an essay, the numbered lines are the points of its model answer.
+  return !(line.kind !== 'text' && block && (!block.lastLabel || line.kind === 'explanation'));
 }
 
 /** True when the line at index is the first entry of a key that has no heading. */

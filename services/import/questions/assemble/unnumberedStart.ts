@@ -105,6 +105,10 @@ export function startsUnnumberedItem(
     return !(block && areOptionsOfBlock(lines, index, block)) && isFirstStemLine(lines, index, block);
   }
   if (hasOwnAnswer(lines, index)) {
+    // An explanation may end by repeating the answer.
+    const isLetterAnswer =
+      parseAnswerValue(getNextStructure(lines, index)?.fieldValue ?? '')?.kind === 'letters';
+    if (block?.lastLabel && isLetterAnswer && !folded.endsWith('?')) return false;
     return (!block || block.answerTexts.length > 0) && isFirstStemLine(lines, index, block);
   }
   if (endsWithSlot(folded))

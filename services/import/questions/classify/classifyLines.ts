@@ -7,7 +7,7 @@ import { type ClassifiedLine, createClassifiedLine } from './classifiedLine';
 import { classifyLine } from './classifyLine';
 import { findEmbeddedQuestion } from './embeddedQuestion';
 import { matchAnswerRow, matchNumberRow, MIN_CERTAIN_ENTRY_COUNT } from './keyEntries';
-import { linkNextStructure, markOptions } from './neighbors';
+import { applyNeighbors, linkNextStructure } from './neighbors';
 
 /** A longer line is not searched for further questions, because each split copies the rest of it. */
 const MAX_SPLIT_LINE_LENGTH = 20_000;
@@ -69,7 +69,7 @@ export async function classifyLines(lines: Line[], checkpoint: Checkpoint): Prom
     else appendQuestions(state, line, folded, nextText);
   });
   await visitInBatches(state.lines, scaleCheckpoint(checkpoint, 0.8, 0.9), (_line, index) =>
-    markOptions(state.lines, index),
+    applyNeighbors(state.lines, index),
   );
   await visitInBatches(state.lines, scaleCheckpoint(checkpoint, 0.9, 1), (_line, index) =>
     linkNextStructure(state.lines, state.lines.length - 1 - index),

@@ -11,6 +11,14 @@ const UNPUNCTUATED_ANSWER = new RegExp(
   `^[\\s=>→⇒✅]*${createWordPattern(ANSWER_LABELS)}( ?${createWordPattern(ANSWER_PREFIXES)} ?:?| ?[.;)\\-–—])?\\s*`,
   'i',
 );
+/** A label without a colon after a stem or an option: `D. Mars<tab>Ans. B`, `D.蓝 答案B` */
+const FINAL_ANSWER = new RegExp(
+  `(?<=\\t|  |[)?。] ?|[^ -~] )${createWordPattern(ANSWER_LABELS)}[.\\- ]{0,3}(?=\\(?[A-H]{1,8}\\)?$)`,
+  'i',
+);
+const FINAL_ANSWER_LENGTH = 30;
+/** The last three characters of such a line, as a quick first test */
+const ENDS_WITH_LETTERS = /(?:[A-H]|[ .(][a-h])\)?$/;
 /** The start of `B. Venus` or `(b) Venus` */
 export const LETTER_WITH_TEXT = /^\(?[A-Ha-h][.)、,。]/;
 /** `Explanation` on its own line, or `Sol. …` */
@@ -39,6 +47,15 @@ function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | 
     : null;
 }
 
+function matchFinalAnswerLabel(folded: string): FieldLabel | null {
+  if (!ENDS_WITH_LETTERS.test(folded.slice(-3))) return null;
+  const offset = Math.max(0, folded.length - FINAL_ANSWER_LENGTH);
+  const match = FINAL_ANSWER.exec(folded.slice(offset));
+  return (
+    match && { kind: 'answer', start: offset + match.index, end: offset + match.index + match[0].length }
+  );
+}
+
 /** Tells a label from the same word in a sentence, such as `Give the reason: …`. */
 function isField(
   folded: string,
@@ -54,10 +71,9 @@ function isField(
     );
   }
   if (label.start === 0 || folded[label.start] === '[') return true;
+  if (OPTION_LABEL.test(folded.slice(0, label.start))) return false;
   if (label.kind === 'answer' && parseAnswerValue(value)) return true;
   if (previous && previous.kind !== 'explanation') return true;
-
-  if (OPTION_LABEL.test(folded.slice(0, label.start))) return false;
 
   const isAfterGap = hasGapBefore(folded, label.start);
   const previousCharacter = folded.charAt(skipSpacesBackward(folded, label.start) - 1);
@@ -89,5 +105,6 @@ export function findFieldLabels(folded: string): FieldLabel[] {
       label.kind = 'metadata';
     if (isField(folded, label, value, labels[labels.length - 1])) labels.push(label);
   });
-  return labels;
+  const finalLabel = labels.length === 0 ? matchFinalAnswerLabel(folded) : null;
+  return finalLabel ? [finalLabel] : labels;
 }

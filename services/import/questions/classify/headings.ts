@@ -17,7 +17,7 @@ export interface Heading {
 }
 
 const MAX_HEADING_LENGTH = 200;
-const MAX_KEY_HEADING_LENGTH = 60;
+
 const TYPE_TABLES = {
   single: vocabulary.SINGLE_CHOICE_HEADINGS,
   multiple: vocabulary.MULTIPLE_RESPONSE_HEADINGS,
@@ -28,7 +28,8 @@ const TYPE_TABLES = {
 };
 const SECTION_KINDS = createWordMap<SectionKind>(TYPE_TABLES);
 const AFFIX = createWordPattern(vocabulary.HEADING_AFFIXES);
-const TYPE = `(?:${AFFIX} )?(${createWordPattern(...Object.values(TYPE_TABLES))})(?: ?${AFFIX})?`;
+/** The source of a pattern for a question type. Group 1 is the word of the table. */
+export const TYPE_PATTERN = `(?:${AFFIX} )?(${createWordPattern(...Object.values(TYPE_TABLES))})(?: ?${AFFIX})?`;
 const CHINESE_NUMERAL = '[一二三四五六七八九十百]{1,4}';
 
 /** The `--- ` of `--- Essay ---` */
@@ -48,30 +49,21 @@ const LIST_ORDINAL = new RegExp(`^(?:\\(?${CHINESE_NUMERAL} ?[、.,:) ]|[IVX]{1,
 /** `B.`, `5.` or `1.2`, which more often label an option or a question */
 const LABEL_ORDINAL = /^(?:\d{1,2}\.\d{1,2}|(?:[A-H]|\d{1,2}) ?[.、)])/;
 /** `Essay`, `多选题 (每题2分)`, `True/False: mark each statement` */
-const TYPE_TITLE = new RegExp(`^[\\s.、:\\-–—]*${TYPE}(?:$|\\s*[(:,.。/\\-–—=*\\d共]|\\s[^a-z]|\\s\\s)`, 'i');
+const TYPE_TITLE = new RegExp(
+  `^[\\s.、:\\-–—]*${TYPE_PATTERN}(?:$|\\s*[(:,.。/\\-–—=*\\d共]|\\s[^a-z]|\\s\\s)`,
+  'i',
+);
 /** A type with a qualifier, which counts only after an ordinal: `算法设计题` */
-const QUALIFIED_TYPE_TITLE = new RegExp(`^[^(,。]{0,8}?${TYPE}(?:$|\\s*[(:,.。/\\d共]|\\s)`, 'i');
+const QUALIFIED_TYPE_TITLE = new RegExp(`^[^(,。]{0,8}?${TYPE_PATTERN}(?:$|\\s*[(:,.。/\\d共]|\\s)`, 'i');
 /** A type with at most a note or a translation after it: `选择题(10分)`, `Uraian / Essay` */
 const TYPE_ONLY_TITLE = new RegExp(
-  `^\\s*[\\u4e00-\\u9fff]{0,4}?${TYPE}\\s*(?:[:.。]?$|\\([^)]*\\d[^)]*\\)$|/)`,
+  `^\\s*[\\u4e00-\\u9fff]{0,4}?${TYPE_PATTERN}\\s*(?:[:.。]?$|\\([^)]*\\d[^)]*\\)$|/)`,
   'i',
 );
 /** `[单选]`, `(多选题, 2分)` */
-const TYPE_TAG = new RegExp(`^\\s*[[(] ?${TYPE}(?:[, ][^()[\\]]{0,12})?[\\])]\\s*`, 'i');
+const TYPE_TAG = new RegExp(`^\\s*[[(] ?${TYPE_PATTERN}(?:[, ][^()[\\]]{0,12})?[\\])]\\s*`, 'i');
 /** A word in lower case continues a sentence: `Section 5 of the Act` */
 const SENTENCE_CONTINUATION = /^(?:,| [a-z])/;
-
-const KEY_WORDS = listWords(vocabulary.KEY_HEADINGS);
-const KEY_WORD = createWordPattern(vocabulary.KEY_HEADINGS);
-/** The key words that contain no other key word, for a quick first test. */
-const KEY_WORD_STEMS = KEY_WORDS.filter(
-  (word) => !KEY_WORDS.some((other) => other !== word && word.includes(other)),
-);
-/** `Answer key`, `[单选题答案]`, `Paper 2 answers:`, `Answers to chapter 3`, `参考答案(A卷)` */
-const KEY_HEADING = new RegExp(
-  `(?:^|[^a-z])${KEY_WORD}[\\s:\\])\\-—=*]*$|` +
-    `^\\s*${KEY_WORD}\\s*(?:[(\\-–—]|to |for |:? ?${createWordPattern(vocabulary.CHAPTER_WORDS)}|${TYPE})`,
-);
 
 function createTypeHeading(match: RegExpExecArray | null, isTentative: boolean): Heading | null {
   const sectionKind = match && SECTION_KINDS.get(match[1].toLowerCase());
@@ -113,10 +105,4 @@ export function matchHeading(folded: string): Heading | null {
     return tag?.[0] === title ? createTypeHeading(tag, false) : null;
   }
   return createTypeHeading(TYPE_TITLE.exec(title), false);
-}
-
-export function isKeyHeading(folded: string): boolean {
-  if (folded.length > MAX_KEY_HEADING_LENGTH) return false;
-  const lowerCase = folded.toLowerCase();
-  return KEY_WORD_STEMS.some((stem) => lowerCase.includes(stem)) && KEY_HEADING.test(lowerCase);
 }

@@ -1,4 +1,5 @@
 import { parseAnswerValue } from '../text/answerValue';
+import { isDigit } from '../text/characters';
 import { createWordPattern } from '../text/words';
 import { FALSE_WORDS, QUESTION_WORDS, TRUE_WORDS } from '../vocabulary';
 
@@ -65,7 +66,7 @@ export function matchKeyEntries(folded: string): KeyEntry[] {
   for (let match = ENTRY.exec(text); match; match = ENTRY.exec(text)) {
     const matchEntries = expandEntry(match);
     if (matchEntries.length === 0) continue;
-    entries.push(...matchEntries);
+    for (let index = 0; index < matchEntries.length; index += 1) entries.push(matchEntries[index]);
     coveredLength += match[0].length;
     coveredEnd = ENTRY.lastIndex;
   }
@@ -81,6 +82,7 @@ export function matchDigitKeyEntries(folded: string): KeyEntry[] {
 
 /** Returns the numbers of a line that consists of consecutive numbers, or []. */
 export function matchNumberRow(folded: string): number[] {
+  if (!isDigit(folded.charAt(folded.length - (folded.endsWith('.') ? 2 : 1)))) return [];
   const numbers = NUMBER_ROW.exec(folded)?.[2].match(/\d+/g)?.map(Number) ?? [];
   return numbers.every((number, index) => number === numbers[0] + index) ? numbers : [];
 }

@@ -1,9 +1,13 @@
+import { parseAnswerValue } from '../text/answerValue';
+import { listWords } from '../text/words';
+import { ANSWER_LABELS } from '../vocabulary';
 import type { ClassifiedLine } from './classifiedLine';
 import { matchHeading } from './headings';
 import { haveSameStyle, isAtTextBoundary, type OptionLabel, SEPARATION } from './optionLabels';
 
 /** Only the first labels of a line are tried as the start of its options, which bounds the work per line. */
 const MAX_OPENING_CANDIDATES = 30;
+const ANSWER_WORDS = new Set(listWords(ANSWER_LABELS));
 
 function getLeadingLabel(line: ClassifiedLine | undefined): OptionLabel | null {
   const label = line?.labels[0];
@@ -41,9 +45,9 @@ function markOptionText(line: ClassifiedLine, previous: ClassifiedLine | undefin
 }
 
 /** Sets openingLabel, and promotes a line such as `B蓝` to an option when its neighbours form a sequence. */
-export function markOptions(lines: ClassifiedLine[], index: number): void {
+function markOptions(lines: ClassifiedLine[], index: number): void {
   const line = lines[index];
-  markOptionText(line, lines[index - 1]);
+
   if (line.labels.length === 0 || line.kind === 'key' || line.kind === 'heading') return;
   const leadingLabel = getLeadingLabel(line);
   if (line.kind === 'option') {
@@ -61,6 +65,21 @@ export function markOptions(lines: ClassifiedLine[], index: number): void {
     (previous?.kind === 'option' || Boolean(previous?.openingLabel)) &&
     previous.labels.some((label) => label.letterIndex === leadingLabel.letterIndex - 1);
   if (continuesOptions || line.openingLabel === leadingLabel) line.kind = 'option';
+}
+
+/** Settles the kind of the line at index from the lines around it. Call it for the lines in order. */
+export function applyNeighbors(lines: ClassifiedLine[], index: number): void {
+  const line = lines[index];
+  markOptionText(line, lines[index - 1]);
+  markOptions(lines, index);
+  // `Answer` without a colon, above `B`
+  if (
+    line.kind === 'text' &&
+    line.isKeyHeading &&
+    ANSWER_WORDS.has(line.folded.trim().toLowerCase()) &&
+    parseAnswerValue(lines[index + 1]?.folded ?? '')
+  )
+    line.kind = 'answer';
 }
 
 /** Promotes `B. Essay` or `5. 选择题` to a heading when a list of questions starts below it. */

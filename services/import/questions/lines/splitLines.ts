@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../../checkpoint';
 import type { CellPosition, EmphasisRange, Paragraph } from '../../paragraph';
-import { visitInBatches } from '../batches';
+import { BATCH_SIZE } from '../batches';
 import { cleanParagraph } from './cleanParagraph';
 import type { Line, LineBreak } from './line';
 
@@ -44,21 +44,23 @@ function distributeRanges(texts: string[], ranges: EmphasisRange[]): EmphasisRan
 export async function splitLines(paragraphs: Paragraph[], checkpoint: Checkpoint): Promise<Line[]> {
   const lines: Line[] = [];
   let isAfterBlank = false;
-  let previousCell: CellPosition | null = null;
-  await visitInBatches(paragraphs, checkpoint, (original) => {
-    const paragraph = cleanParagraph(original);
+  let textCount = 0;
+  for (let paragraphIndex = 0; paragraphIndex < paragraphs.length; paragraphIndex += 1) {
+    const paragraph = cleanParagraph(paragraphs[paragraphIndex]);
+    const previousCell = paragraphs[paragraphIndex - 1]?.cell ?? null;
     const texts = paragraph.text.split('\n');
     const lineRanges = distributeRanges(texts, paragraph.emphasisRanges);
-    let lineBreak: LineBreak = isSameCell(previousCell, paragraph.cell) ? 'soft' : 'paragraph';
     if (previousCell && !paragraph.cell) isAfterBlank = true;
     for (let index = 0; index < texts.length; index += 1) {
       const text = texts[index].trimEnd();
-      const breakBefore = isAfterBlank ? 'blank' : lineBreak;
+      const lineBreak = index > 0 || isSameCell(previousCell, paragraph.cell) ? 'soft' : 'paragraph';
+      const breakBefore: LineBreak = isAfterBlank ? 'blank' : lineBreak;
       if (text !== '') lines.push({ text, breakBefore, emphasisRanges: lineRanges[index] ?? [] });
       isAfterBlank = text === '';
-      lineBreak = 'soft';
+      // Batches count lines, because a whole bank can be one paragraph.
+      textCount += 1;
+      if (textCount % BATCH_SIZE === 0) await checkpoint(paragraphIndex / paragraphs.length);
     }
-    previousCell = paragraph.cell;
-  });
+  }
   return lines;
 }

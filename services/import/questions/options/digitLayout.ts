@@ -4,8 +4,9 @@ import type { ClassifiedLine } from '../classify/classifiedLine';
 import { getDigitIndex } from '../text/answerValue';
 import type { OptionLayout, OptionStart } from './layout';
 
-/** `1.` or `1<tab>` at the start of a line; `2)` or `2. ` after a space; `(3)` or `④` anywhere */
-const DIGIT_LABEL = /^\s*\*?([1-9]) ?[.、)\t]|\s\*?([1-9])(?:[、)]|\.(?!\d))|\*?\(([1-9])\)|([①-⑧])/g;
+/** `1.`, `1<tab>` or `ii)` at the start of a line; `2)` or `2. ` after a space; `(3)` or `④` anywhere */
+const DIGIT_LABEL =
+  /^\s*\*?(?:\((?=[iv]))?([1-9]|i{1,3}|i?v) ?[.、)\t]|\s\*?([1-9])(?:[、)]|\.(?!\d))|\*?\(([1-9])\)|([①-⑧])/g;
 /** Inside the stem's own line, a shorter run is part of the sentence. */
 const MIN_INLINE_OPTION_COUNT = 4;
 

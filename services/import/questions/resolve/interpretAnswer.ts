@@ -4,6 +4,7 @@ import {
   type AnswerValue,
   getLetterIndex,
   getTruthIndexes,
+  isAscending,
   parseAnswerValue,
 } from '../text/answerValue';
 import { foldText } from '../text/foldText';
@@ -109,6 +110,10 @@ function interpretLeadingValue(answerText: string, item: Item): Interpretation |
   return isDoubtful ? null : { indexes, comment };
 }
 
+function isUnorderedRun(folded: string): boolean {
+  return /^[A-H]{3,}$/.test(folded) && !isAscending(folded);
+}
+
 function interpretText(answerText: string, item: Item): Interpretation | null {
   const folded = foldText(answerText);
   const value = parseAnswerValue(folded);
@@ -116,6 +121,8 @@ function interpretText(answerText: string, item: Item): Interpretation | null {
   if (indexes?.length === 1) return { indexes, comment: '' };
   if (value?.kind === 'digits' && !indexes) return null;
 
+  // `BAC` orders the options, or answers three questions.
+  if (indexes && item.kind !== 'multiple' && isUnorderedRun(folded)) return null;
   const textIndex = findOptionByText(item.options, answerText);
   // `AB` is ambiguous when one option reads `AB`.
   if (indexes) return textIndex === -1 ? { indexes, comment: '' } : null;

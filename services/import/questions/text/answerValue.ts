@@ -1,4 +1,5 @@
 import { AND_WORDS, ANSWER_PREFIXES, FALSE_WORDS, TRUE_WORDS } from '../vocabulary';
+import { isDigit } from './characters';
 import { foldText } from './foldText';
 import { createWordMap, createWordPattern } from './words';
 
@@ -8,8 +9,8 @@ export interface AnswerValue {
   indexes: number[];
 }
 
-export const CIRCLED_DIGITS = '①②③④⑤⑥⑦⑧';
-
+const CIRCLED_DIGITS = '①②③④⑤⑥⑦⑧';
+const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v'];
 const MAX_VALUE_LENGTH = 48;
 const TRUTH_BY_WORD = createWordMap({ true: TRUE_WORDS, false: FALSE_WORDS });
 /** The punctuation around `(B).` */
@@ -29,9 +30,15 @@ export function getLetterIndex(letter: string): number {
   return (letter.charCodeAt(0) | 0x20) - 0x61;
 }
 
-/** Returns 0 for `1` or `①`, 1 for `2` or `②`, and so on. */
+/** Returns 0 for `1`, `①` or `i`, 1 for `2`, `②` or `ii`, and so on. */
 export function getDigitIndex(digit: string): number {
-  return CIRCLED_DIGITS.includes(digit) ? CIRCLED_DIGITS.indexOf(digit) : Number(digit) - 1;
+  return isDigit(digit)
+    ? Number(digit) - 1
+    : Math.max(CIRCLED_DIGITS.indexOf(digit), ROMAN_NUMERALS.indexOf(digit));
+}
+
+export function isAscending(letters: string): boolean {
+  return letters.split('').sort().join('') === letters;
 }
 
 function createValue(kind: AnswerValue['kind'], indexes: number[]): AnswerValue | null {
@@ -51,8 +58,9 @@ export function parseAnswerValue(folded: string): AnswerValue | null {
 
   const symbols = text.replace(SEPARATOR, '');
   if (DIGITS.test(text)) return createValue('digits', symbols.split('').map(getDigitIndex));
+  if (ROMAN_NUMERALS.includes(text)) return createValue('digits', [getDigitIndex(text)]);
   if (!LETTERS.test(symbols)) return null;
-  const isLowerCaseWord = symbols === text && text >= 'a' && text.split('').sort().join('') !== text;
+  const isLowerCaseWord = symbols === text && text >= 'a' && !isAscending(text);
   return isLowerCaseWord ? null : createValue('letters', symbols.split('').map(getLetterIndex));
 }
 

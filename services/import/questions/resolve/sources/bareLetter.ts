@@ -12,6 +12,8 @@ interface BarePattern {
   replacement: string;
 }
 
+/** Only this much of the end of a stem is searched. */
+const MAX_SEARCH_LENGTH = 500;
 const LETTERS = '([A-H](?:[ ,、]{0,2}[A-H]){0,7})';
 const SLOT = '\\(\\s{0,40}\\)';
 const TRUTH = `(${createWordPattern(TRUE_WORDS, FALSE_WORDS)})`;
@@ -40,7 +42,7 @@ const CHOICE_PATTERNS: BarePattern[] = [
 const STATEMENT_PATTERNS: BarePattern[] = [
   // `Ice is hot. ( ) F`, `冰是热的。错`
   {
-    pattern: new RegExp(`((?:${SLOT}|[。!]|\\. )[ \\t.。]{0,80})${TRUTH}[.。]?$`, 'i'),
+    pattern: new RegExp(`((?:${SLOT}|[。!]|\\.\\s)[\\s.。]{0,80})${TRUTH}[.。]?$`, 'i'),
     isCertain: true,
     replacement: '',
   },
@@ -65,14 +67,15 @@ export function findBareAnswer({ stem, options, trailingTexts }: Item): StemAnsw
   if (trailingValue && trailingValue.kind !== 'digits')
     return { answerTexts: [trailingTexts[0]], stem, isCertain: true };
 
-  const folded = foldText(stem);
+  const offset = Math.max(0, stem.length - MAX_SEARCH_LENGTH);
+  const folded = foldText(stem.slice(offset));
   if (options.length > 0 && !LONE_CAPITAL.test(folded)) return null;
   const patterns = options.length > 0 ? CHOICE_PATTERNS : STATEMENT_PATTERNS.concat(CHOICE_PATTERNS[0]);
   for (const { pattern, isCertain, replacement } of patterns) {
     const match = pattern.exec(folded);
     if (!match || !parseAnswerValue(match[2]) || hasValueLines(folded)) continue;
-    const before = stem.slice(0, match.index + match[1].length);
-    const after = stem.slice(match.index + match[0].length);
+    const before = stem.slice(0, offset + match.index + match[1].length);
+    const after = stem.slice(offset + match.index + match[0].length);
     return { answerTexts: [match[2]], stem: (before + replacement + after).trim(), isCertain };
   }
   return null;

@@ -6,7 +6,7 @@ import { findOptionByText } from '../optionText';
 import type { StemAnswer } from '../statedAnswer';
 
 /** How surely an enclosed value is the answer. */
-const CONFIDENCE = { text: 0, possible: 1, fullWidth: 2, atEdge: 3, padded: 4 } as const;
+const CONFIDENCE = { text: 0, possible: 1, certain: 2, padded: 3 } as const;
 
 interface Enclosure {
   /** The content, with its padding, occupies stem.slice(start, end). */
@@ -50,7 +50,13 @@ function isApplicable(value: AnswerValue, content: string, { options, labelKind 
 }
 
 /** Rates the content of an enclosure at folded.slice(start, end). */
-function rateEnclosure(item: Item, folded: string, start: number, end: number): number {
+function rateEnclosure(
+  item: Item,
+  folded: string,
+  start: number,
+  end: number,
+  hasEmptySlot: boolean,
+): number {
   const content = folded.slice(start, end);
   const textBefore = folded.slice(Math.max(0, start - CONTEXT_LENGTH), start - 1);
   const textAfter = folded.slice(end + 1, end + CONTEXT_LENGTH);
@@ -74,27 +80,28 @@ function rateEnclosure(item: Item, folded: string, start: number, end: number): 
   if (isPadded) return CONFIDENCE.padded;
   if (isAbbreviation(textBefore, content) || (textAfter[0] === ':' && !isAtEnd)) return CONFIDENCE.text;
 
-  const isChoiceLetter = value.kind === 'letters' && item.options.length > 0;
+  const isChoiceLetter =
+    value.kind === 'letters' && value.indexes.every((index) => index < item.options.length);
   if (!isAtEdge && !isChoiceLetter && ASCII_TEXT.test(content)) return CONFIDENCE.text;
   const isSymbol = value.kind === 'digits' || SYMBOL.test(content);
   const isInSentence = !isFullWidth && ENDS_WITH_WORD.test(textBefore);
   if (isInSentence ? isSymbol || textAfter[0] === '?' : isSymbol && !isAtEnd) return CONFIDENCE.possible;
-  if (isAtEnd) return CONFIDENCE.atEdge;
-  if (EMPTY_SLOT.test(folded)) return CONFIDENCE.possible;
-  if (isAtEdge) return CONFIDENCE.atEdge;
-  return isFullWidth ? CONFIDENCE.fullWidth : CONFIDENCE.possible;
+  if (isAtEnd) return CONFIDENCE.certain;
+  return (isAtEdge || isFullWidth) && !hasEmptySlot ? CONFIDENCE.certain : CONFIDENCE.possible;
 }
 
 /** Finds `天空是（ B ）色` and empties the parentheses. Of several pairs, only the surest count. */
 export function findParenthesesAnswer(item: Item): StemAnswer | null {
   const folded = foldText(item.stem);
+  const hasEmptySlot = folded.includes('(') && EMPTY_SLOT.test(folded);
   let best: Enclosure[] = [];
   ENCLOSURE.lastIndex = 0;
   for (let match = ENCLOSURE.exec(folded); match; match = ENCLOSURE.exec(folded)) {
     const start = match.index + 1;
     const end = ENCLOSURE.lastIndex - 1;
     const answerText = item.stem.slice(start, end).trim();
-    const confidence = answerText === '' ? CONFIDENCE.text : rateEnclosure(item, folded, start, end);
+    const confidence =
+      answerText === '' ? CONFIDENCE.text : rateEnclosure(item, folded, start, end, hasEmptySlot);
     if (confidence === CONFIDENCE.text) continue;
     if (confidence > (best[0]?.confidence ?? 0)) best = [];
     if (best.length === 0 || confidence === best[0].confidence)
@@ -108,7 +115,8 @@ export function findParenthesesAnswer(item: Item): StemAnswer | null {
   );
   const answerTexts = best.map((enclosure) => enclosure.answerText);
   return {
-    answerTexts,
+    // Several blanks share a multiple-choice answer. Anywhere else, different letters contradict each other.
+    answerTexts: item.kind === 'multiple' ? [Array.from(new Set(answerTexts)).join(', ')] : answerTexts,
     stem: pieces.join('') + item.stem.slice(best[best.length - 1].end),
     isCertain: best[0].confidence > CONFIDENCE.possible,
   };
