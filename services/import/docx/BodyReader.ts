@@ -3,7 +3,7 @@ import { IMAGE_PLACEHOLDER } from '@/constants/question';
 import { ImportError } from '../importError';
 import type { Paragraph } from '../paragraph';
 import { ParagraphBuilder } from '../text/ParagraphBuilder';
-import { isVisible } from '../text/runFormat';
+import { isVisible, type RunFormat } from '../text/runFormat';
 import { TableTracker } from '../text/TableTracker';
 import { convertEquation } from './convertEquation';
 import type { ParagraphLabeler } from './parseNumbering';
@@ -12,12 +12,13 @@ import { readRun, type RunOutput } from './readRun';
 import { findChild, type XmlElement } from './xml';
 import { BATCH_END_ELEMENT, CONTINUED_ATTRIBUTE } from './XmlBatcher';
 
-/** Reads the batches of the main part in order. An open table or paragraph carries over between them. */
+/** Reads the batches of the main part in order. An open table, paragraph or run carries over between them. */
 export class BodyReader {
   private readonly builder = new ParagraphBuilder();
   private readonly runOutput: RunOutput = { builder: this.builder, textBoxes: [] };
   private readonly tables = new TableTracker();
   private paragraphFormat: ParagraphFormat;
+  private runFormat: RunFormat = {};
   private isParagraphMarkVisible = true;
   private hasBatchEnded = false;
   private hasAltChunk = false;
@@ -50,15 +51,14 @@ export class BodyReader {
   }
 
   private readChildren(parent: XmlElement | undefined): void {
-    parent?.children.forEach((child) => this.readElement(child));
+    // Hermes allows only shallow recursion through a built-in such as forEach.
+    for (const child of parent?.children ?? []) this.readElement(child);
   }
 
   private readElement(element: XmlElement): void {
     switch (element.name) {
-      case 'r': {
-        const format = this.styles.resolveRunFormat(findChild(element, 'rPr'), this.paragraphFormat);
-        return readRun(element, format, this.runOutput);
-      }
+      case 'r':
+        return this.readRunElement(element);
       case 'oMath':
         return this.builder.appendLiteral(convertEquation(element), this.paragraphFormat.runFormat);
       case 'AlternateContent':
@@ -82,6 +82,14 @@ export class BodyReader {
     if (!element.attributes[CONTINUED_ATTRIBUTE]) this.beginElement(element);
     this.readChildren(element);
     if (!this.hasBatchEnded) this.endElement(element);
+  }
+
+  private readRunElement(run: XmlElement): void {
+    if (!run.attributes[CONTINUED_ATTRIBUTE]) {
+      this.runFormat = this.styles.resolveRunFormat(findChild(run, 'rPr'), this.paragraphFormat);
+    }
+    readRun(run, this.runFormat, this.runOutput);
+    this.hasBatchEnded = run.children[run.children.length - 1]?.name === BATCH_END_ELEMENT;
   }
 
   private beginElement(element: XmlElement): void {

@@ -11,12 +11,13 @@ export const CONTINUED_ATTRIBUTE = 'continued';
 const BATCH_LENGTH = 16 * 1024;
 
 /** A batch ends only after one of these, so never between an element and its properties. */
-const BOUNDARY_ELEMENT = /(^|:)(p|r|run\d*|tr|style|abstractNum|num|Relationship)$/;
+const BOUNDARY_ELEMENT = /(^|:)(p|r|t|run\d*|tr|style|abstractNum|num|Relationship)$/;
 /** Besides the root, only these may span batches. */
-const SPLITTABLE_ELEMENT = /(^|:)(body|tbl|tr|tc|p|sdt|sdtContent|customXml|ins)$/;
+const SPLITTABLE_ELEMENT = /(^|:)(body|tbl|tr|tc|p|r|sdt|sdtContent|customXml|ins)$/;
 
 /** A tag, with its leading slash and its name. Comments and CDATA sections match with no name. */
-const TAG = /<(\/?)([\w:.-]+)[^<>"]*(?:"[^<"]*"[^<>"]*)*>|<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)/g;
+const TAG =
+  /<(\/?)([\w:.-]+)(?=[\s/>])[^<>"]*(?:"[^<"]*"[^<>"]*)*>|<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)/g;
 
 /** Parses one batch and returns its root element. */
 export type BatchParser = () => XmlElement;
@@ -27,10 +28,11 @@ export type BatchParser = () => XmlElement;
  */
 export class XmlBatcher {
   paragraphCount = 0;
+  elementCount = 0;
+  private batchElementCount = 0;
   private readonly batches: string[] = [];
   private readonly compactor = new XmlCompactor();
   private readonly openNames: string[] = [];
-  private hasRoot = false;
   private incompleteText = '';
   private currentBatch = '';
 
@@ -46,11 +48,12 @@ export class XmlBatcher {
     }
     assertWithinLimit('characterCount', this.compactor.characterCount + this.incompleteText.length);
     assertWithinLimit('paragraphCount', this.paragraphCount);
+    assertWithinLimit('elementCount', this.batchElementCount);
   }
 
   finishBatches(): BatchParser[] {
     this.appendFragment(this.incompleteText);
-    if (!this.hasRoot || this.openNames.length > 0) {
+    if (this.elementCount === 0 || this.openNames.length > 0) {
       throw new ImportError('damaged', `XML is truncated at openNames=[${this.openNames.join(', ')}]`);
     }
     return [...this.batches, this.currentBatch].map(
@@ -81,7 +84,8 @@ export class XmlBatcher {
   }
 
   private openElement(name: string): void {
-    this.hasRoot = true;
+    this.elementCount++;
+    this.batchElementCount++;
     if (name === 'p' || name.endsWith(':p')) this.paragraphCount++;
     if (this.openNames.push(name) > MAX_XML_DEPTH) {
       throw new ImportError('damaged', `<${name}> is nested deeper than MAX_XML_DEPTH=${MAX_XML_DEPTH}`);
@@ -104,6 +108,7 @@ export class XmlBatcher {
   private endBatch(lastXml: string): void {
     const endTags = this.openNames.map((name) => `</${name}>`).reverse();
     this.batches.push([this.currentBatch, lastXml, `<${BATCH_END_ELEMENT}/>`, ...endTags].join(''));
+    this.batchElementCount = 0;
     this.currentBatch = this.openNames.map((name) => `<${name} ${CONTINUED_ATTRIBUTE}="1">`).join('');
   }
 }

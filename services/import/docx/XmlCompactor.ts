@@ -4,26 +4,26 @@ import { USED_PROPERTY_NAMES } from './properties';
 import { parseXml, type XmlElement } from './xml';
 
 /** `<w:r w:rsidR="00A1"><w:rPr><w:b/></w:rPr><w:t>text</w:t></w:r>` */
-const TEXT_RUN = /<w:r(?: [^>]*)?>(<w:rPr>(?:<[^>]*\/>)*<\/w:rPr>)?<w:t(?: [^>]*)?>([^<]*)<\/w:t><\/w:r>/g;
+const TEXT_RUN = /<w:r(?: [^<>]*)?>(<w:rPr>(?:<[^<>]*\/>)*<\/w:rPr>)?<w:t(?: [^<>]*)?>([^<]*)<\/w:t><\/w:r>/g;
 /** `<w:pPr><w:jc w:val="left"/></w:pPr>` */
-const PROPERTY_BLOCK = /<w:(rPr|pPr|tcPr|trPr|tblPr|tblPrEx|tblGrid)>(?:<[^>]*>){0,200}?<\/w:\1>/g;
+const PROPERTY_BLOCK = /<w:(rPr|pPr|tcPr|trPr|tblPr|tblPrEx|tblGrid)>(?:<[^<>]*>){0,200}?<\/w:\1>/g;
 /** `<w:rPrChange w:author="A">` */
 const TRACKED_CHANGE = /<w:\w+Change\b/;
 /** `<w:proofErr w:type="spellStart"/>` */
-const UNUSED_MARKER = /<w:(?:proofErr|bookmarkStart|bookmarkEnd|lsdException)[^>]*\/>/g;
+const UNUSED_MARKER = /<w:(?:proofErr|bookmarkStart|bookmarkEnd|lsdException)[^<>]*\/>/g;
 /** `<w:p w:rsidR="00A1"` */
-const UNUSED_ATTRIBUTES = /(<w:[pr]) [^>/]*(?=\/?>)/g;
+const UNUSED_ATTRIBUTES = /(<w:[pr]) [^<>/]*(?=\/?>)/g;
 /** `</run3><run3>` */
 const EQUAL_RUN_BOUNDARY = /<\/(run\d*)><\1>/g;
 
 /** `<w:sz w:val="21"/>` */
-const EMPTY_ELEMENT = /<\w+:(\w+)[^>]*\/>/g;
+const EMPTY_ELEMENT = /<\w+:(\w+)\b[^<>]*\/>/g;
 /** `<w:pPr><w:rPr><w:b/></w:rPr>`: the format of the paragraph mark, of which only the visibility is used. */
 const PARAGRAPH_MARK_BLOCK = /^(<w:pPr>.*?)<w:rPr>.*<\/w:rPr>/;
 /** `<w:vanish/>` */
 const VISIBILITY_PROPERTY = /<w:(vanish|del|moveFrom|rStyle)\b/;
 /** `<w:tabs></w:tabs>` */
-const EMPTY_CONTAINER = /<(w:\w+)><\/\1>/g;
+const EMPTY_CONTAINER = /<w:(\w+)><\/w:\1>/g;
 /** `<w:rFonts w:ascii="Wingdings"/>` */
 const SYMBOL_FONT = new RegExp(`"(${SYMBOL_FONT_NAMES.join('|')})"`);
 
@@ -32,18 +32,20 @@ const ABBREVIATED_NAME = /^(run|properties)(\d*)$/;
 
 const NO_ATTRIBUTES = {};
 
+function keepUsedElement(element: string, name: string): string {
+  return USED_PROPERTY_NAMES.has(name) || SYMBOL_FONT.test(element) ? element : '';
+}
+
 function removeUnusedProperties(block: string): string {
   return (
     block
       .replace(PARAGRAPH_MARK_BLOCK, (markBlock, precedingXml: string) =>
         VISIBILITY_PROPERTY.test(markBlock) ? markBlock : precedingXml,
       )
-      .replace(EMPTY_ELEMENT, (element, name: string) =>
-        USED_PROPERTY_NAMES.has(name) || SYMBOL_FONT.test(element) ? element : '',
-      )
+      .replace(EMPTY_ELEMENT, keepUsedElement)
       // The first pass empties the block of nested containers, and the second removes the block itself.
-      .replace(EMPTY_CONTAINER, '')
-      .replace(EMPTY_CONTAINER, '')
+      .replace(EMPTY_CONTAINER, keepUsedElement)
+      .replace(EMPTY_CONTAINER, keepUsedElement)
   );
 }
 
@@ -111,11 +113,11 @@ export class XmlCompactor {
       };
     }
     if (properties) return () => properties;
-    return ({ attributes, children, text }) => ({
-      name,
-      attributes,
-      children: children.map((child) => this.expandElement(child)),
-      text,
-    });
+    return ({ attributes, children, text }) => {
+      // Hermes allows only shallow recursion through a built-in such as map.
+      const expandedChildren: XmlElement[] = [];
+      for (const child of children) expandedChildren.push(this.expandElement(child));
+      return { name, attributes, children: expandedChildren, text };
+    };
   }
 }

@@ -1,4 +1,5 @@
 import type { Checkpoint } from '../checkpoint';
+import { assertWithinLimit } from '../contentLimits';
 import { ImportError } from '../importError';
 import { findChildren, type XmlElement } from './xml';
 import { type BatchParser, XmlBatcher } from './XmlBatcher';
@@ -13,6 +14,7 @@ interface DocumentParts {
 interface BatchedPart {
   batchParsers: BatchParser[];
   paragraphCount: number;
+  elementCount: number;
 }
 
 /** Returns the target of the relationship of this type, or else the entry at defaultTarget, if any. */
@@ -24,7 +26,11 @@ export async function readPartBatches(entry: ZipEntry, checkpoint: Checkpoint): 
     batcher.appendText(text);
     return checkpoint(0);
   });
-  return { batchParsers: batcher.finishBatches(), paragraphCount: batcher.paragraphCount };
+  return {
+    batchParsers: batcher.finishBatches(),
+    paragraphCount: batcher.paragraphCount,
+    elementCount: batcher.elementCount,
+  };
 }
 
 /** Returns the root element of a part with all of its children, or undefined if there is no entry. */
@@ -33,8 +39,10 @@ export async function readPartRoot(
   checkpoint: Checkpoint,
 ): Promise<XmlElement | undefined> {
   if (!entry) return undefined;
+  const { batchParsers, elementCount } = await readPartBatches(entry, checkpoint);
+  assertWithinLimit('elementCount', elementCount);
   const batchRoots: XmlElement[] = [];
-  for (const parseBatch of (await readPartBatches(entry, checkpoint)).batchParsers) {
+  for (const parseBatch of batchParsers) {
     batchRoots.push(parseBatch());
     await checkpoint(0);
   }
