@@ -7,6 +7,13 @@ import { endsSentence, endsWithSlot, endsWithTruthMark, isQuestionLike } from '.
 import { type Block, getLastBodyLine, isStemEmpty } from './block';
 import { findNextNumber, hasOwnAnswer, hasOwnOptions, measureNumberRun } from './lookahead';
 
+/** One reading of the number that starts lines[index]. */
+interface Reading {
+  lines: ClassifiedLine[];
+  index: number;
+  number: QuestionNumber;
+}
+
 /** The largest step between two tentative numbers of one list. */
 const MAX_NUMBER_GAP = 5;
 
@@ -14,11 +21,13 @@ function isQuestion(lines: ClassifiedLine[], index: number): boolean {
   return hasOwnOptions(lines, index) || hasOwnAnswer(lines, index) || endsWithSlot(lines[index].folded);
 }
 
+function continuesList(number: QuestionNumber, previous: QuestionNumber | null): boolean {
+  return number.style === previous?.style && number.value === previous.value + 1;
+}
+
 /** Settles `4天空是` and `2.2020年`, whose digits could be text. */
 function isTentativeStart(
-  lines: ClassifiedLine[],
-  index: number,
-  number: QuestionNumber,
+  { lines, index, number }: Reading,
   block: Block | null,
   previous: QuestionNumber | null,
 ): boolean {
@@ -33,82 +42,65 @@ function isTentativeStart(
   if (step === 1 && (isSameStyle || matchTypeTag(lines[index + 1]?.folded ?? ''))) return true;
   const isPlausible =
     step === 1 || number.value === 1 || (isSameStyle && step >= 0 && step <= MAX_NUMBER_GAP);
-  return isPlausible && (isQuestion(lines, index) || (!block && lines[index + 1]?.numbers.length > 0));
+  const startsSection = !block && Boolean(lines[index + 1]?.numbers.length);
+  return isPlausible && (isQuestion(lines, index) || startsSection);
 }
 
 /** Settles `3.` below `2.`, when both the question and the list inside it have reached 2. */
-function continuesNestedList(
-  lines: ClassifiedLine[],
-  index: number,
-  number: QuestionNumber,
-  block: Block,
-): boolean {
+function continuesNestedList({ lines, index, number }: Reading, block: Block): boolean {
   const run = measureNumberRun(lines, index, number);
-  const following = findNextNumber(lines, run.lastIndex);
-  if (block.part !== 'stem' && isQuestion(lines, index)) return false;
-  if (following?.value === number.value) return true;
-  if (block.part !== 'stem' || following?.value === run.lastValue + 1 || isQuestionLike(lines[index].folded))
-    return false;
+  const followingValue = findNextNumber(lines, run.lastIndex)?.value;
+  const isNumberRepeated = followingValue === number.value;
+  if (block.part !== 'stem') return isNumberRepeated && !isQuestion(lines, index);
+  if (isNumberRepeated) return true;
+  if (followingValue === run.lastValue + 1 || isQuestionLike(lines[index].folded)) return false;
   // A 1 directly after the run starts the list inside the next question.
-  return following?.value !== 1 || hasOwnOptions(lines, run.lastIndex) || hasOwnAnswer(lines, run.lastIndex);
+  return followingValue !== 1 || isQuestion(lines, run.lastIndex);
 }
 
 /** Settles a number that is not the expected one: a restart or a gap, or a list inside the item. */
-function startsNestedList(
-  lines: ClassifiedLine[],
-  index: number,
-  number: QuestionNumber,
-  block: Block,
-): boolean {
+function startsNestedList({ lines, index, number }: Reading, block: Block): boolean {
+  const { folded } = lines[index];
+  const lastText = getLastBodyLine(block).folded;
   const isSameStyle = number.style === block.number?.style;
-  const isInStem = block.part === 'stem' && !endsWithTruthMark(getLastBodyLine(block).folded);
+  const isInStem = block.part === 'stem' && !endsWithTruthMark(lastText);
+  if (isInStem && (block.number?.style === 'word' || isStemEmpty(block))) return true;
+
+  // The line has options or an answer of its own, unless it is a `(1) … (2) …` that ends the stem.
   const run = measureNumberRun(lines, index, number);
   const following = findNextNumber(lines, run.lastIndex);
-  if (isInStem && (block.number?.style === 'word' || isStemEmpty(block))) return true;
   if (run.length === 1 && isQuestion(lines, index)) {
-    return (
-      isInStem &&
-      !isSameStyle &&
-      (number.style === 'parenthesized' || number.value === 1) &&
-      following?.style !== number.style
-    );
+    const isClauseNumber = !isSameStyle && (number.style === 'parenthesized' || number.value === 1);
+    return isInStem && isClauseNumber && following?.style !== number.style;
   }
-  if (endsWithSlot(lines[index].folded) && (isSameStyle || endsWithTruthMark(lines[index].folded)))
-    return false;
+  if (endsWithTruthMark(folded) || (isSameStyle && endsWithSlot(folded))) return false;
+
+  // A change of style marks an inner level.
   if (!isSameStyle && block.part !== 'options' && (block.number || isInStem)) return true;
   if (run.length === 1) return block.part === 'explanation';
 
+  // In the same style, the list is nested when the questions resume after it or at its last line.
   const expectedValue = (block.number?.value ?? 0) + 1;
   if (following?.value === expectedValue) return true;
   if (number.value !== 1) return false;
   if (run.lastValue === expectedValue && block.part !== 'options') return true;
   if (following?.value === run.lastValue + 1) return false;
-  if (!isInStem) return block.part === 'explanation';
-  return (
-    isQuestion(lines, run.lastIndex) ||
-    (run.length <= MAX_OPTION_COUNT &&
-      !endsWithSlot(getLastBodyLine(block).folded) &&
-      isQuestionLike(getLastBodyLine(block).folded))
-  );
+
+  // The item is the last of its section.
+  if (!isInStem)
+    return block.part === 'explanation' || (block.number?.style === 'word' && run.length <= MAX_OPTION_COUNT);
+  const mayBeOptions = run.length <= MAX_OPTION_COUNT && isQuestionLike(lastText) && !endsWithSlot(lastText);
+  return mayBeOptions || isQuestion(lines, run.lastIndex);
 }
 
-function continuesList(number: QuestionNumber, previous: QuestionNumber | null): boolean {
-  return number.style === previous?.style && number.value === previous.value + 1;
-}
-
-function isStart(
-  lines: ClassifiedLine[],
-  index: number,
-  number: QuestionNumber,
-  block: Block | null,
-  previous: QuestionNumber | null,
-): boolean {
+function startsItem(reading: Reading, block: Block | null, previous: QuestionNumber | null): boolean {
+  const { lines, index, number } = reading;
   if (number.style === 'word') return true;
   if (block && continuesList(number, block.nestedNumber)) {
-    if (continuesList(number, block.number)) return !continuesNestedList(lines, index, number, block);
+    if (continuesList(number, block.number)) return !continuesNestedList(reading, block);
     return block.part !== 'stem' && hasOwnOptions(lines, index);
   }
-  if (number.isTentative) return isTentativeStart(lines, index, number, block, previous);
+  if (number.isTentative) return isTentativeStart(reading, block, previous);
   if (!block) return true;
   if (block.number && number.value === block.number.value + 1) {
     // Typists mix `7.` and `8、`, but `(2)` below `1.` is a sub-question.
@@ -118,7 +110,7 @@ function isStart(
   // `6.` below `(9)` returns to the outer list.
   if (block.number?.style === 'parenthesized' && number.style !== 'parenthesized' && number.value > 1)
     return true;
-  return !startsNestedList(lines, index, number, block);
+  return !startsNestedList(reading, block);
 }
 
 /**
@@ -131,5 +123,5 @@ export function findStartNumber(
   block: Block | null,
   previous: QuestionNumber | null,
 ): QuestionNumber | null {
-  return lines[index].numbers.find((number) => isStart(lines, index, number, block, previous)) ?? null;
+  return lines[index].numbers.find((number) => startsItem({ lines, index, number }, block, previous)) ?? null;
 }

@@ -4,7 +4,7 @@ import type { ClassifiedLine } from '../classify/classifiedLine';
 import { parseAnswerValue } from '../text/answerValue';
 import { endsSentence, endsWithSlot, isTitleLike, isWrapped } from '../text/sentences';
 import { type Block, getLastBodyLine, isStemEmpty } from './block';
-import { findStructure, getNextStructure, hasOwnAnswer, hasOwnOptions } from './lookahead';
+import { findStructure, getNextStructure, hasOwnAnswer } from './lookahead';
 import { findStartNumber } from './numberedStart';
 
 const MAX_TITLE_LINE_COUNT = 4;

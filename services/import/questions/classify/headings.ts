@@ -1,6 +1,6 @@
 import { isOneOf } from '../text/characters';
 import { endsSentence, endsWithSlot } from '../text/sentences';
-import { createWordMap, createWordPattern, listWords } from '../text/words';
+import { createWordMap, createWordPattern } from '../text/words';
 import * as vocabulary from '../vocabulary';
 
 export type SectionKind = 'single' | 'multiple' | 'choice' | 'truefalse' | 'freeText' | 'notes';

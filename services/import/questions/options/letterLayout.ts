@@ -20,11 +20,7 @@ function listCandidates(lines: ClassifiedLine[], stemStart: number): Candidate[]
         next.separation === SEPARATION.space &&
         haveSameStyle(next, label) &&
         [0, 1].includes(next.letterIndex - label.letterIndex);
-      const isEnumerated =
-        label.separation < SEPARATION.gap &&
-        next?.delimiter === label.delimiter &&
-        next.start <= label.end + 1 &&
-        next.letterIndex >= label.letterIndex;
+
       const isOptionText =
         label.separation < SEPARATION.space && line.labels[labelIndex - 1]?.end === label.start;
       if (!endsOptionText && !isOptionText)
@@ -34,16 +30,16 @@ function listCandidates(lines: ClassifiedLine[], stemStart: number): Candidate[]
   return candidates;
 }
 
+/** A list starts with A, or with a clear B when the first label is missing. */
 function canStartList({ label, line }: Candidate, letterIndex: number): boolean {
   if (label.letterIndex !== letterIndex) return false;
-  if (letterIndex > 0)
+  if (letterIndex > 0) {
     return label.isPunctuated && label.separation >= SEPARATION.gap && !isMemberAccess(line.folded, label);
-  return (
-    isAtTextBoundary(line.folded, label) ||
-    (label.isPunctuated &&
-      (label.separation === SEPARATION.space ||
-        (label.separation === SEPARATION.scriptChange && label.delimiter === '.')))
-  );
+  }
+  if (isAtTextBoundary(line.folded, label)) return true;
+  if (label.separation === SEPARATION.space) return label.isPunctuated;
+  // `天空是A.红` starts a list, but `维生素A、维生素B` is a sentence.
+  return label.separation === SEPARATION.scriptChange && label.delimiter === '.';
 }
 
 /** Lettered statements followed by options in another style: the later list holds the options. */

@@ -1,5 +1,5 @@
 import { IMAGE_PLACEHOLDER, TRUE_FALSE_OPTIONS } from '@/constants/question';
-import type { ExcludedItem, QuestionDraft, ReviewReason } from '@/types/import';
+import type { QuestionDraft, ReviewReason } from '@/types/import';
 import { areArraysEqual } from '@/utils/areArraysEqual';
 import { validateQuestion } from '@/utils/validateQuestion';
 

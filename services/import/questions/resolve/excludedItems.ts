@@ -1,6 +1,7 @@
 import type { ExcludedItem } from '@/types/import';
 
 import type { Item } from '../assemble/buildItem';
+import { matchQuestionNumbers } from '../classify/questionNumbers';
 import { parseAnswerValue } from '../text/answerValue';
 import { foldText } from '../text/foldText';
 import { isQuestionLike } from '../text/sentences';
@@ -32,9 +33,16 @@ export function createExcludedItem({ item, answers }: AnsweredItem): ExcludedIte
   return { stem: item.fullText, modelAnswer: joinLines(answerTexts.concat(item.explanationLines)) };
 }
 
-/** Returns the lines below the item's options that read like questions but have no number and no options. */
+function mayBeQuestion(folded: string): boolean {
+  return (
+    isQuestionLike(folded.replace(/:$/, '')) ||
+    matchQuestionNumbers(folded).some((number) => !number.isTentative)
+  );
+}
+
+/** Returns the lines below the item's options that may be questions, although they started no item. */
 export function listStrayQuestions({ trailingTexts }: Item): ExcludedItem[] {
   return trailingTexts
-    .filter((text) => isQuestionLike(foldText(text).replace(/:$/, '')))
+    .filter((text) => mayBeQuestion(foldText(text)))
     .map((stem) => ({ stem, modelAnswer: null }));
 }

@@ -56,8 +56,7 @@ async function answerItems(
   });
 
   await visitInBatches(answeredItems, scaleCheckpoint(checkpoint, 0.9, 1), (answered) => {
-    // A letter in the stem could be text, so the document's usual emphasis may contradict it.
-    if (answered.answers.some(({ source }) => source !== 'parentheses' && source !== 'bareLetter')) return;
+    if (!answered.answers.every(isFromStem)) return;
     for (const answerText of findFormattingAnswers(formattingUsage, answered.item)) {
       answered.answers.push({ source: 'formatting', answerText });
     }

@@ -15,6 +15,11 @@ export interface StemAnswer {
   isCertain: boolean;
 }
 
+/** A letter in the stem could be text, so it is weaker evidence than a label or a key. */
+export function isFromStem({ source }: StatedAnswer): boolean {
+  return source === 'parentheses' || source === 'bareLetter';
+}
+
 /** Returns the letters of the options that satisfy isMarked, or null when none or all of them do. */
 export function formatMarkedOptions<Option>(
   options: Option[],

@@ -56,9 +56,9 @@ const STATEMENT_PATTERNS: BarePattern[] = [
   },
 ];
 
-/** True when several lines of the stem are values, as in a truth table. */
+/** True when several lines of the stem end with a column of values, as in a truth table. */
 function hasValueLines(folded: string): boolean {
-  return folded.split('\n').filter((line) => parseAnswerValue(line)).length > 1;
+  return folded.split('\n').filter((line) => parseAnswerValue(line.split(/\t|  /).pop() ?? '')).length > 1;
 }
 
 /** Finds an answer without a label or parentheses, in the stem or on its own line below the options. */

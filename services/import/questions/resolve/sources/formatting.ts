@@ -5,7 +5,7 @@ import type { Item } from '../../assemble/buildItem';
 import type { EmphasisSignal } from '../../options/emphasis';
 import { getLetterIndex } from '../../text/answerValue';
 import { interpretAnswer } from '../interpretAnswer';
-import { formatMarkedOptions, type StatedAnswer } from '../statedAnswer';
+import { formatMarkedOptions, isFromStem, type StatedAnswer } from '../statedAnswer';
 
 interface Mark {
   signal: EmphasisSignal;
@@ -23,7 +23,7 @@ export interface FormattingUsage {
   choiceCount: number;
   document: Coverage;
   sections: Map<Section, Coverage>;
-  /** The questions that each signal marks, less those whose stated answer it contradicts. */
+  /** The questions that each signal marks, less those whose label or key it contradicts. */
   support: Map<EmphasisSignal, number>;
 }
 
@@ -61,6 +61,7 @@ export function recordFormatting(usage: FormattingUsage, item: Item, answer: Sta
   for (const { signal, letters } of marks) {
     const contradicts =
       statedIndexes && !areArraysEqual(statedIndexes, letters.split('').map(getLetterIndex));
+    if (contradicts && answer && isFromStem(answer)) continue;
     usage.support.set(signal, (usage.support.get(signal) ?? 0) + (contradicts ? -1 : 1));
   }
   if (answer) return;
