@@ -1,7 +1,11 @@
 import type { Question, QuestionContent, QuestionListItem } from '@/types/question';
 
 import { readRequiredRow, type RowReader, type Transaction } from './database';
-import { mapQuestionRow, QUESTION_COLUMNS, type QuestionRow } from './questionRow';
+import { QUESTION_JSON } from './questionJson';
+
+interface QuestionRow {
+  question: string;
+}
 
 const FILTER_CONDITIONS = {
   all: 'TRUE',
@@ -27,11 +31,11 @@ export async function listQuestions(
   filter: keyof typeof FILTER_CONDITIONS = 'all',
 ): Promise<Question[]> {
   const rows = await reader.readRows<QuestionRow>(
-    `SELECT ${QUESTION_COLUMNS} FROM questions
+    `SELECT ${QUESTION_JSON} AS question FROM questions
      WHERE bank_id = ? AND ${FILTER_CONDITIONS[filter]} ORDER BY sort_order`,
     [bankId],
   );
-  return rows.map(mapQuestionRow);
+  return rows.map((row) => JSON.parse(row.question));
 }
 
 /** Returns the first rowLimit questions whose stem contains query, ignoring case and character width. */
@@ -41,22 +45,24 @@ export async function searchQuestions(
   query: string,
   rowLimit: number,
 ): Promise<QuestionListItem[]> {
+  // CROSS JOIN makes numbered the outer loop, so rows arrive in order and the scan stops at rowLimit.
   const rows = await reader.readRows<Omit<QuestionListItem, 'needsReview'> & { needsReview: number }>(
     `WITH numbered AS (
        SELECT rowid AS row_id, row_number() OVER (ORDER BY sort_order) AS questionNumber
        FROM questions WHERE bank_id = ?
      )
      SELECT id, questionNumber, type, stem, needs_review AS needsReview
-     FROM numbered JOIN questions ON questions.rowid = row_id
-     WHERE instr(search_text, ?) > 0 ORDER BY questionNumber LIMIT ?`,
+     FROM numbered CROSS JOIN questions ON questions.rowid = row_id
+     WHERE instr(search_text, ?) > 0 LIMIT ?`,
     [bankId, normalizeSearchText(query), rowLimit],
   );
   return rows.map((row) => ({ ...row, needsReview: row.needsReview === 1 }));
 }
 
 export async function getQuestion(reader: RowReader, questionId: string): Promise<Question> {
-  const sql = `SELECT ${QUESTION_COLUMNS} FROM questions WHERE id = ?`;
-  return mapQuestionRow(await readRequiredRow<QuestionRow>(reader, sql, [questionId]));
+  const sql = `SELECT ${QUESTION_JSON} AS question FROM questions WHERE id = ?`;
+  const row = await readRequiredRow<QuestionRow>(reader, sql, [questionId]);
+  return JSON.parse(row.question);
 }
 
 /** Inserts all questions with one statement, because each statement is a native call on a phone. */

@@ -1,7 +1,7 @@
 import type { QuestionOutcome, SessionPosition, SessionQuestion } from '@/types/session';
 
 import { readRequiredRow, type RowReader, type Transaction } from './database';
-import { mapQuestionRow, QUESTION_COLUMNS, type QuestionRow } from './questionRow';
+import { QUESTION_JSON } from './questionJson';
 
 export interface SessionOrderEntry {
   questionId: string;
@@ -10,7 +10,8 @@ export interface SessionOrderEntry {
 
 export type Direction = 'previous' | 'next';
 
-interface SessionQuestionRow extends QuestionRow {
+interface SessionQuestionRow {
+  question: string;
   optionOrder: string;
   /** Null when the question is unanswered, as are isCorrect and questionRevision. */
   chosen: string | null;
@@ -36,7 +37,7 @@ export async function getSessionQuestion(
 ): Promise<SessionQuestion> {
   const row = await readRequiredRow<SessionQuestionRow>(
     reader,
-    `SELECT ${QUESTION_COLUMNS}, option_order AS optionOrder,
+    `SELECT ${QUESTION_JSON} AS question, option_order AS optionOrder,
        chosen, is_correct AS isCorrect, question_revision AS questionRevision
      FROM questions, ${ENTRIES_WITH_ATTEMPTS} AND question_index = ?2 AND questions.id = entries.question_id`,
     [sessionId, questionIndex],
@@ -44,7 +45,7 @@ export async function getSessionQuestion(
   const { chosen, isCorrect, questionRevision } = row;
   return {
     questionIndex,
-    question: mapQuestionRow(row),
+    question: JSON.parse(row.question),
     optionOrder: JSON.parse(row.optionOrder),
     attempt:
       chosen === null ? null : { chosen: JSON.parse(chosen), isCorrect: isCorrect === 1, questionRevision },
