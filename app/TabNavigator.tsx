@@ -28,6 +28,7 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TEXT_STYLES.badge,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
         tabBarIcon: ({ focused }) => {

@@ -35,7 +35,7 @@ export function useBankActions({
   const { chooseAction, confirmAction } = usePrompts();
 
   async function promptRename(bank: Bank): Promise<void> {
-    const isRenamed = await showOverlay<boolean>('dialog', (close) => (
+    const isRenamed = await showOverlay<boolean>('top', (close) => (
       <RenameDialog bank={bank} onClose={close} />
     ));
     if (!isRenamed) return;

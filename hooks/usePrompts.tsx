@@ -29,7 +29,7 @@ export function usePrompts(): Prompts {
   const { showOverlay } = useOverlay();
 
   async function confirmAction({ title, message, ...actionProps }: Confirmation): Promise<boolean> {
-    const isConfirmed = await showOverlay<boolean>('dialog', (close) => (
+    const isConfirmed = await showOverlay<boolean>('center', (close) => (
       <OverlayBody title={title} message={message}>
         <DialogActions {...actionProps} onConfirm={() => close(true)} onCancel={() => close(false)} />
       </OverlayBody>
@@ -38,7 +38,7 @@ export function usePrompts(): Prompts {
   }
 
   function chooseAction<Value>({ title, message, actions }: ActionSheet<Value>): Promise<Value | null> {
-    return showOverlay<Value>('sheet', (close) => (
+    return showOverlay<Value>('bottom', (close) => (
       <OverlayBody title={title} message={message}>
         {actions.map(({ value, ...rowProps }) => (
           <ActionRow key={rowProps.label} {...rowProps} onPress={() => close(value)} />

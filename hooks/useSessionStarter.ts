@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { buildStartSheet } from '@/components/practice/buildStartSheet';
 import { loadBankDetail } from '@/services/library/bankQueries';
 import { startSession } from '@/services/practice/startSession';
@@ -7,16 +9,25 @@ import { useMutation } from './useMutation';
 import { usePrompts } from './usePrompts';
 import { useServices } from './useServices';
 
-/** Returns a handler that starts a mode, after the start sheet if there is something to ask. */
-export function useSessionStarter(
-  onStarted: (sessionId: string) => void,
-): (bankId: string, mode: PracticeMode) => void {
+interface SessionStarter {
+  /** Starts mode, after the start sheet if there is something to ask. */
+  startMode: (bankId: string, mode: PracticeMode) => void;
+  /** The mode whose order is being written. */
+  startingMode: PracticeMode | null;
+}
+
+export function useSessionStarter(onStarted: (sessionId: string) => void): SessionStarter {
   const services = useServices();
   const { chooseAction } = usePrompts();
+  const [startingMode, setStartingMode] = useState<PracticeMode | null>(null);
 
-  return useMutation(async (bankId: string, mode: PracticeMode) => {
+  const startMode = useMutation(async (bankId: string, mode: PracticeMode) => {
     const startSheet = buildStartSheet(await loadBankDetail(services, bankId), mode);
     const scope = startSheet ? await chooseAction(startSheet) : 'all';
-    if (scope) onStarted(await startSession(services, bankId, mode, scope));
+    if (!scope) return;
+    setStartingMode(mode);
+    onStarted(await startSession(services, bankId, mode, scope).finally(() => setStartingMode(null)));
   });
+
+  return { startMode, startingMode };
 }

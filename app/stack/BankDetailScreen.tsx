@@ -25,7 +25,7 @@ export function BankDetailScreen({ navigation, route }: StackScreenProps<'BankDe
   const query = useFocusQuery(useCallback((services) => loadBankDetail(services, bankId), [bankId]));
   const runBankAction = useBankActions({ onRenamed: query.reloadData, onDeleted: navigation.goBack });
   const openSession = (sessionId: string): void => navigation.navigate('Practice', { sessionId });
-  const startMode = useSessionStarter(openSession);
+  const { startMode, startingMode } = useSessionStarter(openSession);
 
   if (query.status !== 'loaded') return <PendingScreen header={<StackHeader />} query={query} />;
 
@@ -59,7 +59,11 @@ export function BankDetailScreen({ navigation, route }: StackScreenProps<'BankDe
               onPress={() => openSession(resumePoint.sessionId)}
             />
           )}
-          <ModeList mistakeCount={bank.mistakeCount} onStart={(mode) => startMode(bankId, mode)} />
+          <ModeList
+            startingMode={startingMode}
+            mistakeCount={bank.mistakeCount}
+            onStart={(mode) => startMode(bankId, mode)}
+          />
           <View style={[layout.wrappingRow, styles.actions]}>
             <Button
               label="Browse questions"

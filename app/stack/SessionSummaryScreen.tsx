@@ -27,7 +27,7 @@ export function SessionSummaryScreen({
 }: StackScreenProps<'SessionSummary'>): ReactElement {
   const { bankId, mode, outcomeCounts } = route.params;
   const query = useFocusQuery(useCallback(({ database }) => getBank(database, bankId), [bankId]));
-  const startMode = useSessionStarter((sessionId) => navigation.replace('Practice', { sessionId }));
+  const { startMode } = useSessionStarter((sessionId) => navigation.replace('Practice', { sessionId }));
 
   if (query.status !== 'loaded')
     return <PendingScreen header={<StackHeader backButton="close" />} query={query} />;

@@ -21,7 +21,7 @@ export function MistakesScreen(): ReactElement {
   const query = useFocusQuery(
     useCallback((services) => loadMistakeBook(services, expansionOverrides), [expansionOverrides]),
   );
-  const startMode = useSessionStarter((sessionId) => navigation.navigate('Practice', { sessionId }));
+  const { startMode } = useSessionStarter((sessionId) => navigation.navigate('Practice', { sessionId }));
 
   if (query.status !== 'loaded') {
     return <PendingScreen header={<TabHeader caption="Mistake book" title="Mistakes" />} query={query} />;

@@ -9,12 +9,18 @@ import { formatNumber } from '@/utils/format';
 
 interface ModeListProps {
   mistakeCount: number;
+  startingMode: PracticeMode | null;
   onStart: (mode: PracticeMode) => void;
 }
 
-export function ModeList({ mistakeCount, onStart }: ModeListProps): ReactElement {
+export function ModeList({ mistakeCount, startingMode, onStart }: ModeListProps): ReactElement {
   function getRowProps(mode: PracticeMode): ActionRowProps {
-    return { icon: MODE_ICONS[mode], label: MODE_LABELS[mode], onPress: () => onStart(mode) };
+    return {
+      icon: MODE_ICONS[mode],
+      label: MODE_LABELS[mode],
+      isBusy: mode === startingMode,
+      onPress: () => onStart(mode),
+    };
   }
 
   return (

@@ -6,10 +6,15 @@ import { layout } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type OverlayPlacement = 'dialog' | 'sheet';
+/**
+ * 'bottom' is a sheet; the others are dialogs. A dialog with a text input uses 'top', because Android does
+ * not reliably report the keyboard to a Modal.
+ */
+export type OverlayPlacement = 'top' | 'center' | 'bottom';
 
 const ANIMATION_DURATION_MS = 150;
-const SLIDE_DISTANCES: Record<OverlayPlacement, number> = { dialog: 12, sheet: 80 };
+const TOP_MARGIN = 40;
+const SLIDE_DISTANCES: Record<OverlayPlacement, number> = { top: 12, center: 12, bottom: 80 };
 
 interface OverlayModalProps {
   placement: OverlayPlacement;
@@ -49,7 +54,7 @@ export function OverlayModal({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCES[placement], 0],
   });
-  const isSheet = placement === 'sheet';
+  const isSheet = placement === 'bottom';
   return (
     <Modal
       transparent
@@ -61,12 +66,7 @@ export function OverlayModal({
     >
       <Animated.View style={[layout.fill, { opacity, backgroundColor: colors.backdrop }]}>
         <KeyboardAvoidingView behavior="padding" style={layout.fill} onAccessibilityEscape={onRequestClose}>
-          <View
-            style={[
-              isSheet ? styles.sheetArea : styles.dialogArea,
-              { paddingTop: insets.top + SPACING.gutter },
-            ]}
-          >
+          <View style={[styles.area, styles[placement], { paddingTop: insets.top + TOP_MARGIN }]}>
             <Animated.View
               style={[
                 isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
@@ -90,8 +90,10 @@ export function OverlayModal({
 }
 
 const styles = StyleSheet.create({
-  dialogArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.gutter },
-  sheetArea: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  area: { flex: 1, alignItems: 'center' },
+  top: { justifyContent: 'flex-start', padding: SPACING.gutter },
+  center: { justifyContent: 'center', padding: SPACING.gutter },
+  bottom: { justifyContent: 'flex-end' },
   dialog: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: 380, borderRadius: RADII.overlay },
   sheet: {
     zIndex: 1,

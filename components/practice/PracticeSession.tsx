@@ -56,7 +56,7 @@ export function PracticeSession({ sessionId, step, practice }: PracticeSessionPr
 
   async function openGrid(): Promise<void> {
     const outcomes = await listOutcomes(database, sessionId);
-    const selection = await showOverlay<GridSelection>('sheet', (close) => (
+    const selection = await showOverlay<GridSelection>('bottom', (close) => (
       <QuestionGrid outcomes={outcomes} currentIndex={questionNumber - 1} onSelect={close} />
     ));
     if (selection === 'finish') await practice.finishSession();

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -16,6 +17,7 @@ export interface ActionRowProps {
   label: string;
   description?: string;
   isDisabled?: boolean;
+  isBusy?: boolean;
   onPress: () => void;
 }
 
@@ -25,8 +27,10 @@ export function ActionRow({
   label,
   description,
   isDisabled = false,
+  isBusy = false,
   onPress,
 }: ActionRowProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Touchable aria-label={label} accessibilityHint={description} disabled={isDisabled} onPress={onPress}>
       <Card style={[layout.row, styles.card]}>
@@ -41,7 +45,8 @@ export function ActionRow({
             </AppText>
           )}
         </View>
-        {!isDisabled && <Icon name="chevron-forward" color="textMuted" />}
+        {isBusy && <ActivityIndicator color={colors.brand} />}
+        {!isDisabled && !isBusy && <Icon name="chevron-forward" color="textMuted" />}
       </Card>
     </Touchable>
   );
