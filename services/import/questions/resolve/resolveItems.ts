@@ -18,6 +18,7 @@ import { type AnsweredItem, createDraft } from './createDraft';
 import { createExcludedItem, listStrayQuestions } from './excludedItems';
 import { createFormattingUsage, findFormattingAnswers, recordFormatting } from './sources/formatting';
 import { matchKeys } from './sources/key';
+import { isFromStem } from './statedAnswer';
 
 /** Collects the answers of every source. Each pass needs the totals of the pass before it. */
 async function answerItems(
