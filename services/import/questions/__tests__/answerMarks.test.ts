@@ -73,6 +73,16 @@ describe('answers in the stem', () => {
     expect(await extractOnlyDraft(markup)).toMatchObject({ options: ['红', '蓝', '绿'], correct: [1] });
   });
 
+  it('finds no answer in the last row of a table of truth values', async () => {
+    const outcomes = await extractOutcomes(
+      '1. Ice is hot. (F)',
+      '2. The table is right.',
+      '|It rains.|F|',
+      '|It snows.|T|',
+    );
+    expect(outcomes).toEqual(['False', 'missingAnswer']);
+  });
+
   it('joins the blanks of a multiple-choice question', async () => {
     expect(await extractOutcomes('多选题', '1. 天空是（B），草地是（C）', OPTIONS)).toEqual(['BC']);
   });

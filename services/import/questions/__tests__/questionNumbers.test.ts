@@ -122,6 +122,13 @@ describe('questions without numbers', () => {
     ]);
   });
 
+  it('reads a stem that starts with its answer', async () => {
+    expect(await extractOutcomes('（A）是红色的行星', OPTIONS, '（B）是最热的行星', OPTIONS)).toEqual([
+      'A',
+      'B',
+    ]);
+  });
+
   it('reads statements with answer labels', async () => {
     expect(await extractOutcomes('Ice is hot.\nAnswer: False', 'Fire is hot.\nAnswer: True')).toEqual([
       'False',

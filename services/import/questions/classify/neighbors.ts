@@ -44,6 +44,13 @@ function markOptionText(line: ClassifiedLine, previous: ClassifiedLine | undefin
   line.keyEntries = [];
 }
 
+/** Above `A. 红`, the line `(B)是天空的颜色` is a stem that starts with its answer. */
+function markAnsweredStem(line: ClassifiedLine, next: ClassifiedLine | undefined): void {
+  if (line.kind !== 'option' || next?.kind !== 'option' || line.labels[0].delimiter !== '()') return;
+  const nextLabel = next.labels[0];
+  if (nextLabel.letterIndex === 0 && nextLabel.delimiter !== '()') line.kind = 'text';
+}
+
 /** Sets openingLabel, and promotes a line such as `B蓝` to an option when its neighbours form a sequence. */
 function markOptions(lines: ClassifiedLine[], index: number): void {
   const line = lines[index];
@@ -71,6 +78,7 @@ function markOptions(lines: ClassifiedLine[], index: number): void {
 export function applyNeighbors(lines: ClassifiedLine[], index: number): void {
   const line = lines[index];
   markOptionText(line, lines[index - 1]);
+  if (getLeadingLabel(lines[index - 1])?.delimiter !== '()') markAnsweredStem(line, lines[index + 1]);
   markOptions(lines, index);
   // `Answer` without a colon, above `B`
   if (
