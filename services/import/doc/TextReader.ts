@@ -11,19 +11,15 @@ import { createFormatResolver, type ParagraphFormat } from './createFormatResolv
 import { findTextBoxes } from './findTextBoxes';
 import type { WordFile } from './openWordFile';
 import { parseLists } from './parseLists';
-import { NO_PROPERTIES, type PropertyRun } from './propertyPages';
+import { listPropertyPages, NO_PROPERTIES, type PropertyPage, type PropertyRun } from './propertyPages';
 import { readSegments, type Segment } from './readSegments';
 import { SPECIAL_CHARACTER } from './specialCharacters';
-
-interface PropertyRuns {
-  characterRuns: PropertyRun[];
-  paragraphRuns: PropertyRun[];
-}
 
 /** Assembles the characters of the body and its text boxes into paragraphs. */
 export class TextReader {
   private readonly builder = new ParagraphBuilder();
   private readonly tables = new TableTracker();
+  private readonly characterPages: PropertyPage[];
   private readonly resolveParagraphFormat: (propertiesOffset: number) => ParagraphFormat;
   private readonly getNextLabel: ListLabeler;
   private readonly textBoxesByAnchor: Map<number, Range>;
@@ -32,9 +28,10 @@ export class TextReader {
 
   constructor(
     private readonly file: WordFile,
-    private readonly runs: PropertyRuns,
+    private readonly paragraphRuns: PropertyRun[],
     private readonly checkpoint: Checkpoint,
   ) {
+    this.characterPages = listPropertyPages(file, 'characterPages');
     this.resolveParagraphFormat = createFormatResolver(file);
     this.getNextLabel = createListLabeler(parseLists(file.getTable('lists'), file.getTable('listInstances')));
     this.textBoxesByAnchor = findTextBoxes(file);
@@ -55,7 +52,7 @@ export class TextReader {
     // A paragraph's style is stored with its last character, so its content waits for that mark.
     let content: Segment[] = [];
     for (let position = start; position < end;) {
-      for (const segment of readSegments(this.file, this.runs.characterRuns, { start: position, end })) {
+      for (const segment of readSegments(this.file, this.characterPages, { start: position, end })) {
         position += segment.text.length;
         this.processedLength += segment.text.length;
         if (!this.isParagraphMark(segment)) {
@@ -77,7 +74,7 @@ export class TextReader {
   }
 
   private findParagraphRun({ endOffset }: Segment): PropertyRun | undefined {
-    return findRange(this.runs.paragraphRuns, endOffset - 1);
+    return findRange(this.paragraphRuns, endOffset - 1);
   }
 
   private isParagraphMark(segment: Segment): boolean {

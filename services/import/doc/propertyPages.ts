@@ -1,7 +1,14 @@
 /** Direct formatting is stored in 512-byte pages (FKPs) that map ranges of stream offsets to modifiers. */
-import type { Checkpoint } from '../checkpoint';
 import { ImportError } from '../importError';
-import { getPlcSize, parsePlc, type Range, readInt32, readUint16, sliceView } from './binary';
+import {
+  countRangesBefore,
+  getPlcSize,
+  parsePlc,
+  type Range,
+  readInt32,
+  readUint16,
+  sliceView,
+} from './binary';
 import type { WordFile } from './openWordFile';
 import { parseSprms, type Sprm } from './parseSprms';
 
@@ -23,34 +30,34 @@ export interface PropertyRun extends Range {
   propertiesOffset: number;
 }
 
-export async function readPropertyRuns(
-  file: WordFile,
-  kind: keyof typeof RECORD_SIZES,
-  checkpoint: Checkpoint,
-): Promise<PropertyRun[]> {
-  const pageTable = file.getTable(kind);
-  const pageEntries = parsePlc(pageTable, PAGE_NUMBER_SIZE);
-  if (pageEntries.length * PAGE_SIZE > file.mainStream.byteLength) {
-    throw new ImportError('damaged', `${kind} lists ${pageEntries.length} pages, more than the stream holds`);
-  }
+export interface PropertyPage extends Range {
+  parseRuns(): PropertyRun[];
+}
 
-  const runs: PropertyRun[] = [];
-  const recordSize = RECORD_SIZES[kind];
-  for (const pageEntry of pageEntries) {
-    const pageOffset = (readInt32(pageTable, pageEntry.recordOffset) & PAGE_NUMBER_MASK) * PAGE_SIZE;
-    const page = sliceView(file.mainStream, pageOffset, PAGE_SIZE);
-    const runTable = sliceView(page, 0, getPlcSize(page.getUint8(RUN_COUNT_OFFSET), recordSize));
-    for (const { start, end, recordOffset } of parsePlc(runTable, recordSize)) {
-      const offsetInPage = page.getUint8(recordOffset) * WORD_SIZE;
-      runs.push({
-        start,
-        end,
-        propertiesOffset: offsetInPage === 0 ? NO_PROPERTIES : pageOffset + offsetInPage,
-      });
-    }
-    await checkpoint(0);
+function parsePage(mainStream: DataView, pageOffset: number, recordSize: number): PropertyRun[] {
+  const page = sliceView(mainStream, pageOffset, PAGE_SIZE);
+  const runTable = sliceView(page, 0, getPlcSize(page.getUint8(RUN_COUNT_OFFSET), recordSize));
+  return parsePlc(runTable, recordSize).map(({ start, end, recordOffset }) => {
+    const offsetInPage = page.getUint8(recordOffset) * WORD_SIZE;
+    return { start, end, propertiesOffset: offsetInPage === 0 ? NO_PROPERTIES : pageOffset + offsetInPage };
+  });
+}
+
+export function listPropertyPages(file: WordFile, kind: keyof typeof RECORD_SIZES): PropertyPage[] {
+  const pageTable = file.getTable(kind);
+  if (pageTable.byteLength > getPlcSize(file.mainStream.byteLength / PAGE_SIZE, PAGE_NUMBER_SIZE)) {
+    throw new ImportError('damaged', `${kind} lists more pages than the stream holds`);
   }
-  return runs;
+  return parsePlc(pageTable, PAGE_NUMBER_SIZE).map(({ start, end, recordOffset }) => {
+    const pageOffset = (readInt32(pageTable, recordOffset) & PAGE_NUMBER_MASK) * PAGE_SIZE;
+    return { start, end, parseRuns: () => parsePage(file.mainStream, pageOffset, RECORD_SIZES[kind]) };
+  });
+}
+
+/** Parses only the pages that overlap range, so the runs of a whole document are never in memory. */
+export function parseRunsInRange(pages: PropertyPage[], { start, end }: Range): PropertyRun[] {
+  const overlappingPages = pages.slice(countRangesBefore(pages, start), countRangesBefore(pages, end) + 1);
+  return overlappingPages.flatMap((page) => page.parseRuns());
 }
 
 /** Parses the Chpx of a character run. */

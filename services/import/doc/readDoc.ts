@@ -2,7 +2,7 @@ import type { Checkpoint } from '../checkpoint';
 import type { Paragraph } from '../paragraph';
 import { countRangesBefore } from './binary';
 import { openWordFile, type WordFile } from './openWordFile';
-import { type PropertyRun, readPropertyRuns } from './propertyPages';
+import { listPropertyPages, type PropertyRun } from './propertyPages';
 import { TextReader } from './TextReader';
 
 /** Each paragraph run ends with one paragraph mark. Those of headers and notes are outside the body. */
@@ -24,8 +24,11 @@ export async function readDoc(
   onParagraphCount: (paragraphCount: number) => void,
 ): Promise<Paragraph[]> {
   const file = await openWordFile(bytes);
-  const characterRuns = await readPropertyRuns(file, 'characterPages', checkpoint);
-  const paragraphRuns = await readPropertyRuns(file, 'paragraphPages', checkpoint);
+  const paragraphRuns: PropertyRun[] = [];
+  for (const page of listPropertyPages(file, 'paragraphPages')) {
+    paragraphRuns.push(...page.parseRuns());
+    await checkpoint(0);
+  }
   onParagraphCount(countBodyParagraphs(file, paragraphRuns));
-  return new TextReader(file, { characterRuns, paragraphRuns }, checkpoint).readBody();
+  return new TextReader(file, paragraphRuns, checkpoint).readBody();
 }

@@ -1,7 +1,7 @@
 import { ImportError } from '../importError';
 import { decodeUtf16, decodeWindows1252, findRange, type Range, sliceView } from './binary';
 import type { WordFile } from './openWordFile';
-import { NO_PROPERTIES, type PropertyRun } from './propertyPages';
+import { NO_PROPERTIES, parseRunsInRange, type PropertyPage } from './propertyPages';
 import { CONTROL_CHARACTER } from './specialCharacters';
 
 const MAX_BATCH_LENGTH = 4096;
@@ -18,7 +18,7 @@ export interface Segment {
 }
 
 /** Returns the segments of a non-empty prefix of range, which covers character positions. */
-export function readSegments(file: WordFile, characterRuns: PropertyRun[], range: Range): Segment[] {
+export function readSegments(file: WordFile, characterPages: PropertyPage[], range: Range): Segment[] {
   const piece = findRange(file.pieces, range.start);
   if (!piece) throw new ImportError('damaged', `No piece holds the character at position=${range.start}`);
 
@@ -27,7 +27,9 @@ export function readSegments(file: WordFile, characterRuns: PropertyRun[], range
   let offset = piece.streamOffset + (position - piece.start) * bytesPerCharacter;
   const batchLength = Math.min(MAX_BATCH_LENGTH, range.end - position, piece.end - position);
   const decodeText = bytesPerCharacter === 1 ? decodeWindows1252 : decodeUtf16;
-  const batchText = decodeText(sliceView(file.mainStream, offset, batchLength * bytesPerCharacter));
+  const batchSize = batchLength * bytesPerCharacter;
+  const batchText = decodeText(sliceView(file.mainStream, offset, batchSize));
+  const characterRuns = parseRunsInRange(characterPages, { start: offset, end: offset + batchSize });
 
   const segments: Segment[] = [];
   // split puts the captured control characters at the odd indexes.
