@@ -14,7 +14,7 @@ const BINARY_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermes.exe',
 };
 const DEFAULT_MAX_HEAP_MEGABYTES = 3072;
-const PROCESS_OPTIONS = { maxBuffer: 256 * 1024 * 1024, timeout: 10 * 60 * 1000 };
+const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 
 export interface HermesRun<Result> {
   result: Result;
@@ -27,7 +27,14 @@ function runHermes(args: string[]): Promise<{ stdout: string; stderr: string }> 
   if (!binaryPath || (process.platform === 'linux' && process.arch !== 'x64')) {
     throw new Error(`hermes-engine-cli has no binary for platform=${process.platform}, arch=${process.arch}`);
   }
-  return promisify(execFile)(require.resolve(`hermes-engine-cli/${binaryPath}`), args, PROCESS_OPTIONS);
+  // On Linux a child inherits its parent's resident size as its own peak, so a small shell starts Hermes.
+  const launcher = process.platform === 'linux' ? ['sh', '-c', '"$@"; exit $?', 'sh'] : [];
+  const [command, ...commandArgs] = [
+    ...launcher,
+    require.resolve(`hermes-engine-cli/${binaryPath}`),
+    ...args,
+  ];
+  return promisify(execFile)(command, commandArgs, { maxBuffer: MAX_OUTPUT_BYTES });
 }
 
 /** Bundles a module with the package variants and the Babel preset that a phone build uses. */
