@@ -29,7 +29,7 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TEXT_STYLES.badge,
+        tabBarLabelStyle: { ...TEXT_STYLES.badge, fontFamily: 'System' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
         tabBarIcon: ({ focused }) => {
           const icon = TAB_ICONS[route.name];

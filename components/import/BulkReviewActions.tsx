@@ -40,7 +40,7 @@ export function BulkReviewActions({ store }: { store: PreviewStore }): ReactElem
 
   return (
     <>
-      {initialCounts.unanswered > 0 && (
+      {initialCounts.unanswered > 1 && (
         <Button
           label={
             counts.unanswered > 0
@@ -54,7 +54,7 @@ export function BulkReviewActions({ store }: { store: PreviewStore }): ReactElem
           onPress={removeUnanswered}
         />
       )}
-      {initialCounts.unconfirmed > 0 && (
+      {initialCounts.unconfirmed > 1 && (
         <Button
           label={
             counts.unconfirmed > 0

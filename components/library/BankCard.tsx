@@ -44,6 +44,8 @@ export function BankCard({ bank, onPress, onOpenMenu }: BankCardProps): ReactEle
       <Touchable
         aria-label={`${bank.name}, ${questionText}, ${masteryPercent}% mastery, ${mistakeText}${sessionText}`}
         onPress={onPress}
+        // BankRow handles the long press. Having a handler here stops onPress from following it.
+        onLongPress={() => undefined}
         style={styles.content}
       >
         <View style={styles.titleRow}>
