@@ -1,5 +1,5 @@
 import { parseAnswerValue } from '../text/answerValue';
-import { hasGapBefore, isCasedLetter, isOneOf, skipSpacesBackward } from '../text/characters';
+import { hasGapBefore, isCasedLetter, isDigit, isOneOf, skipSpacesBackward } from '../text/characters';
 import { createWordPattern } from '../text/words';
 import { ANSWER_LABELS, ANSWER_PREFIXES, EXPLANATION_LABELS } from '../vocabulary';
 import { type FieldLabel, readLabelBefore } from './labelWords';
@@ -31,6 +31,8 @@ const OPTION_LABEL = /^\s*\(?[A-Ha-h][.)、]?\s*$/;
 const OPTION_RUN = /^\(?A[.)、].*B[.)、]/i;
 
 function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | null {
+  // Most lines start with a number or an option label.
+  if (isDigit(folded[0]) || (isCasedLetter(folded[0]) && isOneOf(folded.charAt(1), '.、)'))) return null;
   const match = UNPUNCTUATED_ANSWER.exec(folded);
   if (match) {
     const end = match[0].length;

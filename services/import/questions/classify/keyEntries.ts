@@ -1,5 +1,4 @@
 import { parseAnswerValue } from '../text/answerValue';
-import { isDigit } from '../text/characters';
 import { createWordPattern } from '../text/words';
 import { FALSE_WORDS, QUESTION_WORDS, TRUE_WORDS } from '../vocabulary';
 
@@ -32,6 +31,8 @@ const ENTRY_START = new RegExp(
 const DIGIT_ENTRY = /(\d{1,5})(?: ?[.、:)\-–] ?\(?| ?\()([1-8])\)?(?:[\s,;]+|$)/g;
 /** `1 2 3` or `No. 1 2 3`, above a row of answers */
 const NUMBER_ROW = new RegExp(`^(\\D{0,16}?)((?:${NUMBER_PREFIX}?\\d{1,5}\\.?(?:\\s+|$)){2,})$`, 'i');
+/** Two numbers near the start of the line, as a quick first test */
+const NUMBER_ROW_START = /^\D{0,24}\d+\.?\s+\D{0,10}\d/;
 
 export function createKeyEntry(number: number, answerText: string): KeyEntry {
   return { number, answerText, explanationLines: [] };
@@ -82,7 +83,7 @@ export function matchDigitKeyEntries(folded: string): KeyEntry[] {
 
 /** Returns the numbers of a line that consists of consecutive numbers, or []. */
 export function matchNumberRow(folded: string): number[] {
-  if (!isDigit(folded.charAt(folded.length - (folded.endsWith('.') ? 2 : 1)))) return [];
+  if (!NUMBER_ROW_START.test(folded)) return [];
   const numbers = NUMBER_ROW.exec(folded)?.[2].match(/\d+/g)?.map(Number) ?? [];
   return numbers.every((number, index) => number === numbers[0] + index) ? numbers : [];
 }
