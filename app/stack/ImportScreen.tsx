@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { useReplaceRoute } from '@/hooks/useReplaceRoute';
 import { useServices } from '@/hooks/useServices';
 import { readBankFile, type TikuImport, type WordImport } from '@/services/library/readBankFile';
 import { getImportRequest } from '@/stores/importRequests';
@@ -21,6 +22,7 @@ const INITIAL_STATE: ImportState = { status: 'reading', progress: { processedCou
 /** Reads one file and shows the screen for its current stage. Leaving the route cancels the parser. */
 export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>): ReactElement {
   const services = useServices();
+  const replaceRoute = useReplaceRoute();
   const request = getImportRequest(route.params.importId);
   const [state, setState] = useState(INITIAL_STATE);
 
@@ -46,10 +48,10 @@ export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>):
     );
   }
   if (state.status === 'failed') {
-    const restartImport = (importId: number): void => navigation.replace('Import', { importId });
+    const restartImport = (importId: number): void => replaceRoute('Import', { importId });
     return <ImportErrorScreen request={request} error={state.error} onPicked={restartImport} />;
   }
-  const openBank = (bankId: string): void => navigation.replace('BankDetail', { bankId });
+  const openBank = (bankId: string): void => replaceRoute('BankDetail', { bankId });
   if (state.result.sourceType === 'tiku')
     return <TikuImportScreen content={state.result} onSaved={openBank} />;
   return <ImportPreviewScreen wordImport={state.result} onSaved={openBank} />;

@@ -4,7 +4,7 @@ import { showSuccessToast } from '@/components/overlay/toast';
 import { AnswerExplanation } from '@/components/question/AnswerExplanation';
 import { OptionRow } from '@/components/question/OptionRow';
 import { QuestionBadges } from '@/components/question/QuestionBadges';
-import { AppText } from '@/components/ui/AppText';
+import { QuestionStem } from '@/components/question/QuestionStem';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -50,9 +50,7 @@ export function MistakeDetailScreen({ navigation, route }: StackScreenProps<'Mis
       <QuestionBadges question={question}>
         <Badge label={`Missed ${formatCount(wrongCount, 'time')}`} tone="danger" />
       </QuestionBadges>
-      <AppText selectable variant="stem">
-        {question.stem}
-      </AppText>
+      <QuestionStem stem={question.stem} />
       {question.options.map((text, optionIndex) => (
         <OptionRow
           key={optionIndex}

@@ -6,15 +6,17 @@ import { PendingScreen } from '@/components/ui/PendingScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePrompts } from '@/hooks/usePrompts';
+import { useReplaceRoute } from '@/hooks/useReplaceRoute';
 import { useServices } from '@/hooks/useServices';
 import { pauseSession } from '@/services/practice/endSession';
 import { createPracticeStore } from '@/stores/practiceStore';
 
 import type { StackScreenProps } from './screenProps';
 
-export function PracticeScreen({ navigation, route }: StackScreenProps<'Practice'>): ReactElement {
+export function PracticeScreen({ route }: StackScreenProps<'Practice'>): ReactElement {
   const { sessionId } = route.params;
   const services = useServices();
+  const replaceRoute = useReplaceRoute();
   const { confirmAction } = usePrompts();
   const [store] = useState(() => createPracticeStore(services, sessionId));
   const practice = useStore(store);
@@ -39,8 +41,8 @@ export function PracticeScreen({ navigation, route }: StackScreenProps<'Practice
   useEffect(() => {
     if (!summary) return;
     bypassLeaveGuard();
-    navigation.replace('SessionSummary', summary);
-  }, [bypassLeaveGuard, navigation, summary]);
+    replaceRoute('SessionSummary', summary);
+  }, [bypassLeaveGuard, replaceRoute, summary]);
 
   if (step) return <PracticeSession sessionId={sessionId} step={step} practice={practice} />;
   return (

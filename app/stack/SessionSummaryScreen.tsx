@@ -14,6 +14,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { MODE_LABELS } from '@/constants/labels';
 import { SPACING } from '@/constants/theme';
 import { useFocusQuery } from '@/hooks/useFocusQuery';
+import { useReplaceRoute } from '@/hooks/useReplaceRoute';
 import { useSessionStarter } from '@/hooks/useSessionStarter';
 import { getAccuracyPercent } from '@/services/stats/metrics';
 import { getBank } from '@/services/storage/bankRepository';
@@ -27,7 +28,8 @@ export function SessionSummaryScreen({
 }: StackScreenProps<'SessionSummary'>): ReactElement {
   const { bankId, mode, outcomeCounts } = route.params;
   const query = useFocusQuery(useCallback(({ database }) => getBank(database, bankId), [bankId]));
-  const { startMode } = useSessionStarter((sessionId) => navigation.replace('Practice', { sessionId }));
+  const replaceRoute = useReplaceRoute();
+  const { startMode } = useSessionStarter((sessionId) => replaceRoute('Practice', { sessionId }));
 
   if (query.status !== 'loaded')
     return <PendingScreen header={<StackHeader backButton="close" />} query={query} />;

@@ -3,6 +3,7 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { OptionRow } from '@/components/question/OptionRow';
 import { QuestionBadges } from '@/components/question/QuestionBadges';
+import { QuestionStem } from '@/components/question/QuestionStem';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { layout } from '@/components/ui/layout';
@@ -51,9 +52,7 @@ export function PracticeQuestion({
         <Badge label={MODE_LABELS[mode]} icon={MODE_ICONS[mode]} />
         {isOrderLocked && <Badge label="Original order kept" icon="lock-closed-outline" />}
       </QuestionBadges>
-      <AppText role="heading" selectable variant="stem">
-        {question.stem}
-      </AppText>
+      <QuestionStem stem={question.stem} />
       {listDisplayedOptions(sessionQuestion, selectedIndexes).map((option, displayIndex) => (
         <OptionRow
           key={displayIndex}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createDocxFile,
@@ -9,6 +9,7 @@ import {
   launchWithBank,
   pickFile,
   pressButton,
+  pressElement,
   pressOverlayButton,
   sendIncomingFile,
   typeText,
@@ -46,6 +47,13 @@ it('retries a .tiku import after a full disk', async () => {
   await restoreDiskSpace(device.connection);
   await pressButton('Import');
   expect(screen.getByLabelText('Questions: 100')).toBeOnTheScreen();
+});
+
+it('stays in the library when the confirmation is closed during the write', async () => {
+  await sendIncomingFile(await launchEmptyApp(), createTikuFile());
+  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
+  await pressElement(screen.getByRole('button', { name: 'Close' }));
+  expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
 });
 
 it('keeps an open session below an incoming .tiku', async () => {
