@@ -14,6 +14,12 @@ textarea {
   field-sizing: content;
 }
 
+/* A field draws its own focus border. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
 .sample-picker {
   border: 0;
   border-radius: 12px;

@@ -46,7 +46,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, border, foreground } = PALETTES[isDisabled ? 'disabled' : variant];
+  const isDimmed = isDisabled && variant === 'secondary';
+  const { background, border, foreground } = PALETTES[isDisabled && !isDimmed ? 'disabled' : variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -56,6 +57,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isDimmed && styles.dimmed,
         { backgroundColor: colors[background], borderColor: colors[border] },
         style,
       ]}
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 15, borderRadius: RADII.control },
+  dimmed: { opacity: 0.45 },
   label: { flexShrink: 1, textAlign: 'center', fontWeight: '800' },
 });

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 13,
+    paddingHorizontal: 11,
     borderRadius: RADII.pill,
     borderWidth: 1,
   },

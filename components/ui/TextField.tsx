@@ -82,10 +82,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 2, paddingVertical: 9 },
   input: {
     padding: 0,
-    paddingTop: 0,
     fontSize: TEXT_STYLES.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   trailing: {
     width: MIN_TOUCH_SIZE,
