@@ -123,10 +123,9 @@ describe('questions without numbers', () => {
   });
 
   it('reads a stem that starts with its answer', async () => {
-    expect(await extractOutcomes('（A）是红色的行星', OPTIONS, '（B）是最热的行星', OPTIONS)).toEqual([
-      'A',
-      'B',
-    ]);
+    expect(await extractOutcomes('（A）是红色的行星', 'A.火星 B.金星', '（B）是最热的行星', OPTIONS)).toEqual(
+      ['A', 'B'],
+    );
   });
 
   it('reads statements with answer labels', async () => {

@@ -48,7 +48,9 @@ function markOptionText(line: ClassifiedLine, previous: ClassifiedLine | undefin
 function markAnsweredStem(line: ClassifiedLine, next: ClassifiedLine | undefined): void {
   if (line.kind !== 'option' || next?.kind !== 'option' || line.labels[0].delimiter !== '()') return;
   const nextLabel = next.labels[0];
-  if (nextLabel.letterIndex === 0 && nextLabel.delimiter !== '()') line.kind = 'text';
+  if (nextLabel.letterIndex !== 0 || nextLabel.delimiter === '()') return;
+  line.kind = 'text';
+  line.labels = [];
 }
 
 /** Sets openingLabel, and promotes a line such as `B蓝` to an option when its neighbours form a sequence. */
