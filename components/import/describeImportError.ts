@@ -37,16 +37,22 @@ const WORD_MESSAGES: Record<ImportErrorCode, string> = {
 const TIKU_MESSAGES: Record<TikuErrorCode, string> = {
   newerVersion: 'Nothing was imported. Open the file again after updating.',
   notUtf8: `It is not UTF-8 text, so another program may have saved it. ${EXPORT_AGAIN}`,
-  malformed: `It is incomplete, or it was not made by Quizleaf. ${EXPORT_AGAIN}`,
+  malformed: `It is cut off, or it is not the JSON text that Quizleaf writes. ${EXPORT_AGAIN}`,
   invalidContent: `It does not hold a Quizleaf bank. ${EXPORT_AGAIN}`,
   tooLarge: `A .tiku file holds up to ${MAX_FILE_MEGABYTES} MB and ${formatNumber(MAX_QUESTION_COUNT)} questions.`,
 };
 
-function describeTikuError({ code, questionNumber }: TikuError): ErrorDescription {
-  const message = questionNumber
-    ? `Question ${formatNumber(questionNumber)} is not valid. ${EXPORT_AGAIN}`
-    : TIKU_MESSAGES[code];
-  return { title: code === 'newerVersion' ? NEWER_TIKU : DAMAGED_TIKU, message };
+function describeInvalidValue([field, index]: PropertyKey[]): string {
+  const subject =
+    typeof index === 'number' ? `Question ${formatNumber(index + 1)}` : `Its “${String(field)}” field`;
+  return `${subject} is incomplete or not valid. ${EXPORT_AGAIN}`;
+}
+
+function describeTikuError({ code, path }: TikuError): ErrorDescription {
+  return {
+    title: code === 'newerVersion' ? NEWER_TIKU : DAMAGED_TIKU,
+    message: path.length > 0 ? describeInvalidValue(path) : TIKU_MESSAGES[code],
+  };
 }
 
 export function describeImportError(error: unknown, isTikuExpected: boolean): ErrorDescription {

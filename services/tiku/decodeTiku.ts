@@ -26,8 +26,7 @@ function parseWithSchema<Output>(schema: z.ZodType<Output>, json: unknown): Outp
   const result = schema.safeParse(json);
   if (result.success) return result.data;
   const { path, message } = result.error.issues[0];
-  const questionNumber = path[0] === 'questions' && typeof path[1] === 'number' ? path[1] + 1 : null;
-  throw new TikuError('invalidContent', `path=${path.join('.')} is invalid: ${message}`, questionNumber);
+  throw new TikuError('invalidContent', `path=${path.join('.')} is invalid: ${message}`, path);
 }
 
 /** Throws a TikuError. The version is checked first, because a newer file may have another schema. */

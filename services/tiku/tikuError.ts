@@ -3,13 +3,13 @@ export type TikuErrorCode = 'newerVersion' | 'notUtf8' | 'malformed' | 'invalidC
 /** An expected .tiku failure. code selects the user's message; message is for developers. */
 export class TikuError extends Error {
   readonly code: TikuErrorCode;
-  /** One-based number of the first invalid question, when the fault lies in a question. */
-  readonly questionNumber: number | null;
+  /** The location of the first invalid value, such as ['questions', 4, 'stem']. */
+  readonly path: PropertyKey[];
 
-  constructor(code: TikuErrorCode, message: string, questionNumber: number | null = null) {
+  constructor(code: TikuErrorCode, message: string, path: PropertyKey[] = []) {
     super(message);
     this.name = 'TikuError';
     this.code = code;
-    this.questionNumber = questionNumber;
+    this.path = path;
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_OPTION_COUNT } from '@/constants/limits';
 import { validateBankName } from '@/services/library/bankName';
 import { validateQuestion } from '@/utils/validateQuestion';
 
@@ -10,12 +11,17 @@ const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
 const textSchema = z.string().refine((text) => !UNSTORABLE_CHARACTER.test(text));
 
+/** Checked before the items, because zod would otherwise record an issue for each of millions of them. */
+const shortListSchema = z.array(z.unknown()).max(MAX_OPTION_COUNT);
+
 const questionSchema = z
   .object({
     type: z.enum(['single', 'multiple', 'truefalse']),
     stem: textSchema,
-    options: z.array(textSchema),
-    correct: z.array(z.int()).transform((indexes) => indexes.sort((left, right) => left - right)),
+    options: shortListSchema.pipe(z.array(textSchema)),
+    correct: shortListSchema
+      .pipe(z.array(z.int()))
+      .transform((indexes) => indexes.sort((left, right) => left - right)),
     explanation: textSchema.nullable().default(null),
   })
   .refine((question) => validateQuestion(question).length === 0);

@@ -45,8 +45,8 @@ export async function launchWithBank(questions, optionTexts) {
 }
 
 /** Kills the app without any clean-up and starts it again on the same database. */
-export function relaunchApp(device) {
-  screen.unmount();
+export async function relaunchApp(device) {
+  await act(async () => screen.unmount());
   return launchApp(device);
 }
 

@@ -47,6 +47,14 @@ it.each([
   expect(await countRows(device.connection, 'banks')).toBe(0);
 });
 
+it.each([
+  [{ bank: {} }, /^Its “bank” field is incomplete/],
+  [{ questions: [...buildQuestions(2), {}] }, /^Question 3 is incomplete/],
+])('names the invalid part of .tiku file %#', async (overrides, expectedMessage) => {
+  await pickFile(await launchEmptyApp(), createFakeFile('a.tiku', buildTikuText(overrides)));
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
 it('imports another file from the error screen', async () => {
   const device = await launchEmptyApp();
   await pickFile(device, createFakeFile('a.docx', 'not a document'));
