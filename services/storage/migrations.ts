@@ -1,4 +1,6 @@
-const RANDOM_ID = 'TEXT PRIMARY KEY NOT NULL DEFAULT (lower(hex(randomblob(12))))';
+const RANDOM_ID = 'TEXT PRIMARY KEY NOT NULL DEFAULT (lower(hex(randomblob(8))))';
+/** For large tables: a bank's rows stay adjacent in every index. Repositories return the id as text. */
+const SEQUENTIAL_ID = 'INTEGER PRIMARY KEY AUTOINCREMENT';
 
 const VERSION_1 = `
 CREATE TABLE banks (
@@ -14,7 +16,7 @@ CREATE TABLE banks (
 );
 
 CREATE TABLE questions (
-  id ${RANDOM_ID},
+  id ${SEQUENTIAL_ID},
   bank_id TEXT NOT NULL REFERENCES banks (id) ON DELETE CASCADE,
   sort_order INTEGER NOT NULL,
   type TEXT NOT NULL CHECK (type IN ('single', 'multiple', 'truefalse')),
@@ -44,15 +46,15 @@ CREATE UNIQUE INDEX open_session_by_bank ON sessions (bank_id) WHERE state <> 'f
 CREATE TABLE session_questions (
   session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
   question_index INTEGER NOT NULL,
-  question_id TEXT NOT NULL REFERENCES questions (id) ON DELETE CASCADE,
+  question_id INTEGER NOT NULL REFERENCES questions (id) ON DELETE CASCADE,
   option_order TEXT NOT NULL,
   PRIMARY KEY (session_id, question_index)
 ) WITHOUT ROWID;
 CREATE INDEX session_questions_by_question ON session_questions (question_id);
 
 CREATE TABLE attempts (
-  id ${RANDOM_ID},
-  question_id TEXT REFERENCES questions (id) ON DELETE SET NULL,
+  id ${SEQUENTIAL_ID},
+  question_id INTEGER REFERENCES questions (id) ON DELETE SET NULL,
   bank_id TEXT NOT NULL REFERENCES banks (id) ON DELETE CASCADE,
   session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
   question_revision INTEGER NOT NULL,
@@ -66,8 +68,8 @@ CREATE INDEX attempts_by_question ON attempts (question_id);
 CREATE INDEX attempts_by_bank ON attempts (bank_id);
 
 CREATE TABLE mistake_entries (
-  id ${RANDOM_ID},
-  question_id TEXT NOT NULL UNIQUE REFERENCES questions (id) ON DELETE CASCADE,
+  id ${SEQUENTIAL_ID},
+  question_id INTEGER NOT NULL UNIQUE REFERENCES questions (id) ON DELETE CASCADE,
   bank_id TEXT NOT NULL REFERENCES banks (id) ON DELETE CASCADE,
   added_at INTEGER NOT NULL,
   wrong_count INTEGER NOT NULL DEFAULT 1

@@ -5,7 +5,8 @@ import { readRequiredRow, type RowReader, type Transaction } from './database';
 /** Returns the entries of the banks in bankIds, each bank's highest wrongCount first. */
 export function listMistakes(reader: RowReader, bankIds: string[]): Promise<MistakeListItem[]> {
   return reader.readRows<MistakeListItem>(
-    `SELECT question_id AS questionId, entries.bank_id AS bankId, wrong_count AS wrongCount, stem
+    `SELECT CAST(question_id AS TEXT) AS questionId, entries.bank_id AS bankId,
+       wrong_count AS wrongCount, stem
      FROM mistake_entries AS entries JOIN questions ON questions.id = question_id
      WHERE entries.bank_id IN (SELECT value FROM json_each(?))
      ORDER BY entries.bank_id, wrong_count DESC, added_at`,

@@ -48,11 +48,11 @@ export async function searchQuestions(
   // CROSS JOIN makes numbered the outer loop, so rows arrive in order and the scan stops at rowLimit.
   const rows = await reader.readRows<Omit<QuestionListItem, 'needsReview'> & { needsReview: number }>(
     `WITH numbered AS (
-       SELECT rowid AS row_id, row_number() OVER (ORDER BY sort_order) AS questionNumber
+       SELECT id, row_number() OVER (ORDER BY sort_order) AS questionNumber
        FROM questions WHERE bank_id = ?
      )
-     SELECT id, questionNumber, type, stem, needs_review AS needsReview
-     FROM numbered CROSS JOIN questions ON questions.rowid = row_id
+     SELECT CAST(id AS TEXT) AS id, questionNumber, type, stem, needs_review AS needsReview
+     FROM numbered CROSS JOIN questions USING (id)
      WHERE instr(search_text, ?) > 0 LIMIT ?`,
     [bankId, normalizeSearchText(query), rowLimit],
   );
