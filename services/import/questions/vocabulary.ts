@@ -7,9 +7,25 @@ export type WordTable = Record<string, string>;
 /** `Question 4`, `Câu 4:` */
 export const QUESTION_WORDS: WordTable = {
   en: 'q, qn, que, ques, question, question no, question number, q.no, q no, mcq, new question',
-  zh: '题目, 问题, 试题, 題目',
+  zh: '题目, 题干, 问题, 试题, 題目',
   vi: 'câu, câu hỏi, câu số, cau',
   id: 'soal, soal no, soal nomor, nomor, pertanyaan',
+};
+
+/** `Option A: …`, `选项A：…` */
+export const OPTION_WORDS: WordTable = {
+  en: 'option, choice',
+  zh: '选项, 選項',
+  vi: 'phương án, lựa chọn',
+  id: 'pilihan, opsi',
+};
+
+/** After the text of an option: `Venus - Correct answer` */
+export const CORRECT_OPTION_TAGS: WordTable = {
+  en: 'correct answer, correct option, correct choice, right answer',
+  zh: '正确答案, 正确选项, 正確答案',
+  vi: 'đáp án đúng',
+  id: 'jawaban benar, kunci jawaban',
 };
 
 /** `Answer: B`, `【答案】B` */
@@ -93,6 +109,25 @@ export const IGNORED_LINES: WordTable = {
   vi: 'hết, xem đáp án, hiển thị đáp án',
   id: 'selamat mengerjakan, lihat jawaban',
 };
+
+/** The line above `Mark 1.00 out of 1.00` in the review of a graded attempt. */
+export const GRADING_STATUSES: WordTable = {
+  en: 'correct, incorrect, partially correct, complete, not answered, answer saved',
+  zh: '正确, 不正确, 错误, 部分正确, 完成, 未回答, 还未回答',
+  vi: 'đúng, sai, đúng một phần, hoàn thành, chưa trả lời',
+  id: 'benar, salah, sebagian benar, selesai, belum dijawab',
+};
+
+/** The words before the first number of `Mark 1.00 out of 1.00` */
+export const GRADE_PREFIXES: WordTable = {
+  en: 'mark, marks, marked out of, points out of',
+  zh: '获得, 满分',
+  vi: 'đạt điểm',
+  id: 'nilai, poin, ditandai dari',
+};
+
+/** The words between its numbers */
+export const OUT_OF_WORDS: WordTable = { symbols: '/', en: 'out of', zh: '分中的', vi: 'trên', id: 'dari' };
 
 /** The start or end of a line above an answer key: `Answer key`, `Paper 2 answers` */
 export const KEY_HEADINGS: WordTable = {

@@ -146,3 +146,17 @@ describe('matching keys to sections', () => {
     );
   });
 });
+
+describe('a run of answers on the line of its heading', () => {
+  const BANK =
+    '一、单选\n1.天\nA.红 B.蓝\n2.血\nA.红 B.蓝\n3.草\nA.红 B.绿\n二、判断\n1.冰热\n2.火热\n参考答案';
+
+  it.each(['一、BAB\n二、×√', '单选题：B A B\n判断题：× √'])('matches %j by position', async (key) => {
+    expect(await extractOutcomes(BANK, key)).toEqual(['B', 'A', 'B', 'False', 'True']);
+  });
+
+  it('flags the section whose count differs', async () => {
+    const outcomes = await extractOutcomes(BANK, '一、BABA\n二、×√');
+    expect(outcomes).toEqual(['unmatchedKey', 'unmatchedKey', 'unmatchedKey', 'False', 'True']);
+  });
+});

@@ -2,11 +2,12 @@ import { IMAGE_PLACEHOLDER } from '@/constants/question';
 
 import type { SectionKind } from '../classify/headings';
 import { findOptionLabels } from '../classify/optionLabels';
+import type { Line } from '../lines/line';
 import { findLayout } from '../options/findLayout';
 import type { OptionLayout } from '../options/layout';
 import { type ItemOption, sliceLines, splitOptions } from '../options/splitOptions';
 import { parseAnswerValue } from '../text/answerValue';
-import { measureBullet } from '../text/characters';
+import { isOneOf, measureBullet } from '../text/characters';
 import { foldText } from '../text/foldText';
 import type { Block, Section } from './block';
 import { cleanStem, removeFinalScore, removeTruthChoices } from './cleanStem';
@@ -20,6 +21,10 @@ export interface Item {
   /** The stem and the options as typed, for "Left out". */
   fullText: string;
   stem: string;
+  /** The lines that hold the stem, with their emphasis. */
+  stemLines: Line[];
+  /** The answer before the number, as in `( B ) 4. Which …` */
+  leadingAnswer: string | null;
   options: ItemOption[];
   labelKind: OptionLayout['labelKind'];
   hasIrregularOptions: boolean;
@@ -30,22 +35,30 @@ export interface Item {
   trailingTexts: string[];
 }
 
-/** The `____` or `( )` that a paper prints before the number */
-const EMPTY_SLOT = /^[\s_()]*$/;
-
+/** Everything in `( B )` or `__B__` except the answer */
+const SLOT_PUNCTUATION = /[\s_()]/g;
 /** The slot of `Venus   [B]` or `Venus ( B )`, when it is the option's only pair of brackets */
 const SLOT_AFTER_OPTION = /^[^()[\]]+((?:(?<=\s\s|\t)[([]|[([](?=\s+[A-H]))[\sA-H]{1,20}[)\]])$/;
+
+/** True for the `____`, `( )` or `( B )` that a paper prints before the number. */
+function isSlot(folded: string): boolean {
+  const content = folded.replace(SLOT_PUNCTUATION, '');
+  return content === '' || parseAnswerValue(content) !== null;
+}
 
 function readStem({ bodyLines, number }: Block, layout: OptionLayout | null): string {
   const firstOption = layout?.starts[0];
   const lastIndex = firstOption?.lineIndex ?? bodyLines.length - 1;
   const text = sliceLines(bodyLines, 0, number?.end ?? 0, lastIndex, firstOption?.start ?? Infinity);
   if (!number) return text.slice(measureBullet(text));
-  const prefix = bodyLines[0].folded.slice(0, number.start);
-  if (EMPTY_SLOT.test(prefix)) return text;
-  // The answer of `B 4. Which …` moves into the stem, where the parentheses source finds it.
-  if (parseAnswerValue(prefix)) return `( ${prefix.replace(/[\s_()]/g, '')} ) ${text}`;
-  return bodyLines[0].text.slice(0, number.start) + text;
+  const prefix = bodyLines[0].text.slice(0, number.start);
+  return prefix === '' || isSlot(foldText(prefix)) ? text : prefix + text;
+}
+
+function readLeadingAnswer({ bodyLines, number }: Block): string | null {
+  if (!number?.start) return null;
+  const content = bodyLines[0].folded.slice(0, number.start).replace(SLOT_PUNCTUATION, '');
+  return parseAnswerValue(content) ? content : null;
 }
 
 /** Moves what belongs to the whole question from the end of the options to the stem. */
@@ -53,7 +66,7 @@ function moveTailToStem(item: Item): void {
   const lastOption = item.options[item.options.length - 1];
   lastOption.text = removeFinalScore(lastOption.text);
   const slot = SLOT_AFTER_OPTION.exec(foldText(lastOption.text))?.[1];
-  if (slot && !/[)\]）】]$/.test(item.options[0].text)) {
+  if (slot && !isOneOf(item.options[0].text.slice(-1), ')]）】')) {
     item.stem += ` ${lastOption.text.slice(-slot.length)}`;
     lastOption.text = lastOption.text.slice(0, -slot.length).trimEnd();
   }
@@ -81,6 +94,8 @@ export function buildItem(block: Block, previousItem: Item | undefined): Item {
     kind,
     fullText: layout ? readStem(block, null) : stem,
     stem: layout ? stem : removeTruthChoices(stem),
+    stemLines: layout ? block.bodyLines.slice(0, layout.starts[0].lineIndex + 1) : block.bodyLines,
+    leadingAnswer: readLeadingAnswer(block),
     options: [],
     labelKind: layout?.labelKind ?? 'none',
     hasIrregularOptions: layout?.isIrregular ?? false,
@@ -91,7 +106,6 @@ export function buildItem(block: Block, previousItem: Item | undefined): Item {
   if (!layout) return item;
 
   const { options, trailingLines } = splitOptions(block.bodyLines, layout.starts);
-
   item.options = options;
   item.trailingTexts = trailingLines.map((line) => line.text.trim());
   moveTailToStem(item);

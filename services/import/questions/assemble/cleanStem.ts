@@ -11,6 +11,8 @@ const LEADING_SCORE = new RegExp(`^${SCORE}\\s*`, 'i');
 const FINAL_SCORE = new RegExp(`${SCORE}(?=[\\s.。]*(?:[(（][^()（）]{0,12}[)）])?[\\sA-H]*$)`, 'i');
 /** `Question:` before a stem without a number */
 const STEM_LABEL = new RegExp(`^[[【]?${createWordPattern(QUESTION_WORDS)} ?[:：\\]】)]\\s*`, 'i');
+/** The colon of `[单选]:` */
+const LEADING_COLON = /^[:：]\s*/;
 /** The choices printed below or beside a statement: `True / False`, `(T/F)` */
 const TRUTH_CHOICES = new RegExp(
   `(?:\\n|\\t|  |[(（]|(?<=[.。?]) )[○□☐ ]{0,3}${createWordPattern(TRUE_WORDS)}(?: or |[\\s/○□☐]{1,12})` +
@@ -28,6 +30,10 @@ export function isScore(folded: string): boolean {
   return removeFinalScore(`(${folded.trim()})`) === '';
 }
 
+export function startsWithStemLabel(text: string): boolean {
+  return STEM_LABEL.test(text.trimStart());
+}
+
 export function removeFinalScore(text: string): string {
   return removeSuffix(text, FINAL_SCORE);
 }
@@ -41,5 +47,5 @@ export function cleanStem(text: string): { stem: string; taggedKind: SectionKind
   const tagged = text.trim().replace(LEADING_SCORE, '');
   const tag = matchTypeTag(foldText(tagged.slice(0, AFFIX_LENGTH)));
   const stem = tagged.slice(tag?.length).replace(LEADING_SCORE, '').replace(STEM_LABEL, '');
-  return { stem: removeFinalScore(stem.replace(/^[:：]\s*/, '')), taggedKind: tag?.sectionKind ?? null };
+  return { stem: removeFinalScore(stem.replace(LEADING_COLON, '')), taggedKind: tag?.sectionKind ?? null };
 }

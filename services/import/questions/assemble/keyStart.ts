@@ -43,6 +43,7 @@ export function isKeyHeadingAt(lines: ClassifiedLine[], index: number, block: Bl
     if (line.kind === 'answer' && findNextNumber(lines, index)?.value === lastValue + 1) return false;
     return isAnswerSequence(lines[index + 2]) || !isAscendingValue(lines[index + 1].folded);
   }
+  if (lines[index + 1]?.kind === 'heading' && isAnswerSequence(lines[index + 2])) return true;
 
   const next = findStructure(lines, index, ({ kind }) => kind !== 'heading');
   if (next && (next.keyEntries.length > 0 || isLabelledEntry(lines, next))) return true;

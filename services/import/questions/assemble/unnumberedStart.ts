@@ -10,6 +10,7 @@ import {
   isWrapped,
 } from '../text/sentences';
 import { type Block, getLastBodyLine, type Section } from './block';
+import { startsWithStemLabel } from './cleanStem';
 import {
   findNextNumber,
   findStructure,
@@ -55,7 +56,7 @@ function introducesStatements(lines: ClassifiedLine[], index: number): boolean {
 /** Of the lines of text above the options, tells the first line of the stem from a title or a continuation. */
 function isFirstStemLine(lines: ClassifiedLine[], index: number, block: Block | null): boolean {
   const line = lines[index];
-  if (line.openingLabel) return true;
+  if (line.openingLabel || startsWithStemLabel(line.text)) return true;
   if (line.nextStructureIndex - index > MAX_STEM_LINE_COUNT) return false;
   const laterLines = lines.slice(index + 1, line.nextStructureIndex);
   const next = lines[line.nextStructureIndex];

@@ -1,23 +1,21 @@
 import { MAX_OPTION_COUNT } from '@/constants/limits';
 
 import { type Line, sliceLine } from '../lines/line';
-import { createWordPattern } from '../text/words';
-import { IGNORED_LINES } from '../vocabulary';
+import { isOneOf } from '../text/characters';
 import { type ClassifiedLine, createClassifiedLine } from './classifiedLine';
 import { findFieldLabels } from './fieldLabels';
 import { matchHeading } from './headings';
+import { isIgnoredLine } from './ignoredLines';
 import { matchKeyEntries, MIN_CERTAIN_ENTRY_COUNT } from './keyEntries';
 import { isKeyHeading } from './keyHeadings';
 import type { FieldLabel } from './labelWords';
 import { findOptionLabels, isMemberAccess, SEPARATION } from './optionLabels';
 import { matchQuestionNumbers } from './questionNumbers';
 
-/** `View Answer`, `--- HẾT ---`, `@@@`, `Page 2 of 9`, `第2页 共9页` */
-const IGNORED_LINE = new RegExp(
-  `^(?:[\\s\\-—=*@#~]{3,}|[\\s\\-—=*]*${createWordPattern(IGNORED_LINES)}[\\s\\-—=*:.!]*|` +
-    `\\s*page \\d+(?: of \\d+)?|\\s*第 ?\\d+ ?页[\\s,/(]*(?:共 ?\\d+ ?页\\)?)?)$`,
-  'i',
-);
+/** In `(B) 4. x`, a text of up to this length after the number is an option, not a stem. */
+const MAX_NON_STEM_LENGTH = 4;
+/** The label of `(Answer: B)`, whose bracket closes after the value */
+const UNCLOSED_LABEL = /^[([][^\]]*$/;
 /** The caption of `答案:1.B 2.C` or `一、单选题 1-5 BADCA` */
 const KEY_CAPTION = /^[^\d]{2,30}?(?=\(?\d{1,5}[^\d]{1,6}?[A-Ha-hTY√×对错正\d])/;
 
@@ -46,7 +44,7 @@ function classifyContent(line: Line, folded: string): ClassifiedLine {
   const number = classified.numbers[0];
   const isNumbered = number !== undefined && !number.isTentative;
 
-  if (startsWithLabel && !(isNumbered && folded.length - number.end > 4)) {
+  if (startsWithLabel && !(isNumbered && folded.length - number.end > MAX_NON_STEM_LENGTH)) {
     if (!isMemberAccess(folded, label)) classified.kind = 'option';
     classified.numbers = [];
     return classified;
@@ -56,7 +54,7 @@ function classifyContent(line: Line, folded: string): ClassifiedLine {
   if (classified.keyEntries.length >= MIN_CERTAIN_ENTRY_COUNT) classified.kind = 'key';
   if (classified.kind !== 'text') return classified;
 
-  if (IGNORED_LINE.test(folded)) return createClassifiedLine(line, folded, 'ignored');
+  if (isIgnoredLine(folded)) return createClassifiedLine(line, folded, 'ignored');
   classified.isKeyHeading = isKeyHeading(folded);
   classified.heading = matchHeading(folded);
   if (classified.heading) classified.kind = 'heading';
@@ -68,7 +66,7 @@ function classifyField(line: Line, folded: string, label: FieldLabel, end: numbe
   const classified = createClassifiedLine(segment, folded.slice(label.start, end).trimEnd(), label.kind);
   const value = line.text.slice(label.end, end).trim();
   const isEnclosed =
-    /^[([][^\]]*$/.test(folded.slice(label.start, label.end)) && /[)\]]$/.test(classified.folded);
+    UNCLOSED_LABEL.test(folded.slice(label.start, label.end)) && isOneOf(classified.folded.slice(-1), ')]');
   classified.fieldValue = isEnclosed ? value.slice(0, -1) : value;
   classified.isKeyHeading =
     (label.kind !== 'metadata' || label.isAlsoMetadata === true) &&

@@ -6,7 +6,9 @@ import { foldText } from '../text/foldText';
 import { type ClassifiedLine, createClassifiedLine } from './classifiedLine';
 import { classifyLine } from './classifyLine';
 import { findEmbeddedQuestion } from './embeddedQuestion';
+import { isGrade, isGradingStatus } from './ignoredLines';
 import { matchAnswerRow, matchNumberRow, MIN_CERTAIN_ENTRY_COUNT } from './keyEntries';
+import { findCaptionedSequence } from './keyHeadings';
 import { applyNeighbors, linkNextStructure } from './neighbors';
 
 /** A longer line is not searched for further questions, because each split copies the rest of it. */
@@ -17,12 +19,21 @@ interface Classification {
   lastNumber: number;
   /** Numbered lines directly above an option: a lower bound of the question count. */
   questionCount: number;
+  /** True from a line that could introduce an answer key to the next option. */
+  isBelowKeyHeading: boolean;
 }
 
 function appendLine(state: Classification, line: Line, folded: string): void {
   classifyLine(line, folded).forEach((classified) => {
     if (classified.kind === 'ignored') return;
-    if (classified.kind === 'option' && state.lines[state.lines.length - 1]?.kind === 'numbered') {
+    const previous = state.lines[state.lines.length - 1];
+    if (classified.kind === 'text' && isGrade(classified.folded)) {
+      if (previous && isGradingStatus(previous.folded)) state.lines.pop();
+      return;
+    }
+    if (classified.isKeyHeading) state.isBelowKeyHeading = true;
+    else if (classified.kind === 'option') state.isBelowKeyHeading = false;
+    if (classified.kind === 'option' && previous?.kind === 'numbered') {
       state.questionCount += 1;
       assertQuestionLimit(state.questionCount);
     }
@@ -45,6 +56,15 @@ function appendQuestions(state: Classification, line: Line, folded: string, next
   appendQuestions(state, sliceLine(line, index, folded.length), folded.slice(index), nextText);
 }
 
+/** Appends `一、BADC` as a heading and a line of answers. Returns false for any other line. */
+function appendCaptionedSequence(state: Classification, line: Line, folded: string): boolean {
+  const index = findCaptionedSequence(folded);
+  if (index === -1) return false;
+  appendLine(state, sliceLine(line, 0, index), folded.slice(0, index).trimEnd());
+  state.lines.push(createClassifiedLine(sliceLine(line, index, folded.length), folded.slice(index), 'text'));
+  return true;
+}
+
 /** Returns a key for a row of numbers above a row of answers, and plain text for a row of numbers alone. */
 function classifyNumberRow(line: Line, folded: string, nextText: string): ClassifiedLine | null {
   const numbers = matchNumberRow(folded);
@@ -57,11 +77,12 @@ function classifyNumberRow(line: Line, folded: string, nextText: string): Classi
 }
 
 export async function classifyLines(lines: Line[], checkpoint: Checkpoint): Promise<ClassifiedLine[]> {
-  const state: Classification = { lines: [], lastNumber: 0, questionCount: 0 };
+  const state: Classification = { lines: [], lastNumber: 0, questionCount: 0, isBelowKeyHeading: false };
   let answerRowIndex = -1;
   await visitInBatches(lines, scaleCheckpoint(checkpoint, 0, 0.8), (line, index) => {
     if (index === answerRowIndex) return;
     const folded = foldText(line.text);
+    if (state.isBelowKeyHeading && appendCaptionedSequence(state, line, folded)) return;
     const nextText = lines[index + 1]?.text ?? '';
     const numberRow = classifyNumberRow(line, folded, nextText);
     if (numberRow?.kind === 'key') answerRowIndex = index + 1;

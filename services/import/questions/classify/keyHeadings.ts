@@ -1,6 +1,6 @@
 import { createWordPattern, listWords } from '../text/words';
 import { CHAPTER_WORDS, INSTRUCTION_WORDS, KEY_HEADINGS } from '../vocabulary';
-import { TYPE_PATTERN } from './headings';
+import { matchHeading, TYPE_PATTERN } from './headings';
 
 const MAX_KEY_HEADING_LENGTH = 60;
 const KEY_WORDS = listWords(KEY_HEADINGS);
@@ -16,6 +16,14 @@ const STARTS_WITH_KEY_WORD = new RegExp(
   `^\\s*${KEY_WORD}\\s*(?:[(\\-–—]|to |for |:? ?${createWordPattern(CHAPTER_WORDS)} ?\\d|${TYPE_PATTERN})`,
 );
 const INSTRUCTION = new RegExp(createWordPattern(INSTRUCTION_WORDS));
+/** `一、BADC`, `True or False: T F T`. Group 1 is the caption. */
+const CAPTIONED_SEQUENCE = /^(.{1,30}?(?:[^ -~√×]|[.:)\t])\s*)[A-HT√×][A-HT√×\s,、]*[A-HT√×]$/;
+
+/** Returns the index of the answers without numbers that follow a section's heading on its line, or -1. */
+export function findCaptionedSequence(folded: string): number {
+  const caption = CAPTIONED_SEQUENCE.exec(folded)?.[1];
+  return caption && matchHeading(caption.trimEnd()) ? caption.length : -1;
+}
 
 /** True when the line could introduce an answer key. The lines below it decide whether it does. */
 export function isKeyHeading(folded: string): boolean {

@@ -9,6 +9,8 @@ import {
   skipSpaces,
   skipSpacesBackward,
 } from '../text/characters';
+import { createWordPattern } from '../text/words';
+import { OPTION_WORDS } from '../vocabulary';
 
 /** What precedes a label. A higher value is better evidence that the letter is a label. */
 export const SEPARATION = {
@@ -44,9 +46,14 @@ const OTHER_DELIMITERS = ':,。_·-–/';
 /** After a variable: `a = 1;` */
 const OPERATORS = '=+*<>[;';
 const LINE_DECORATION = ` \t*-–${BULLETS}`;
+/** The text before the letter of `Option A:` or `选项A:` */
+const OPTION_WORD = new RegExp(`^\\s*${createWordPattern(OPTION_WORDS)} ?$`, 'i');
+const MAX_OPTION_WORD_LENGTH = 16;
+/** ` B.C.` */
 const ABBREVIATION = /^ [A-Za-z]\.[A-Za-z]\.$/;
 /** `b.run()` and `e.g.` */
 const MEMBER_ACCESS = /^[a-j]\.[A-Za-z_]\w{0,40} ?[(.=]/;
+const MAX_MEMBER_LENGTH = 44;
 
 /** True for either letter of `500 B.C.` */
 function isInAbbreviation(folded: string, letterPosition: number): boolean {
@@ -101,7 +108,12 @@ function readLabel(folded: string, letterPosition: number, contentStart: number)
   };
 }
 
-/** Returns every letter of a line that could be an option label: `A.`, `b)`, `(C)`, `• D:`, `E蓝`. */
+function followsOptionWord(folded: string, { start, delimiter }: OptionLabel): boolean {
+  if (start === 0 || start > MAX_OPTION_WORD_LENGTH) return false;
+  return isOneOf(delimiter, ':.)') && OPTION_WORD.test(folded.slice(0, start));
+}
+
+/** Returns every letter that could be an option label: `A.`, `b)`, `(C)`, `• D:`, `E蓝`, `Option F:`. */
 export function findOptionLabels(folded: string): OptionLabel[] {
   const labels: OptionLabel[] = [];
   let contentStart = 0;
@@ -110,6 +122,9 @@ export function findOptionLabels(folded: string): OptionLabel[] {
   while (CANDIDATE_LETTER.test(folded)) {
     const label = readLabel(folded, CANDIDATE_LETTER.lastIndex - 1, contentStart);
     if (label) labels.push(label);
+  }
+  if (labels.length > 0 && followsOptionWord(folded, labels[0])) {
+    labels[0] = { ...labels[0], start: 0, separation: SEPARATION.lineStart, isPunctuated: true };
   }
   return labels;
 }
@@ -120,7 +135,7 @@ export function haveSameStyle(first: OptionLabel, second: OptionLabel): boolean 
 
 /** True when the label could also be the start of a line of code or an abbreviation. */
 export function isMemberAccess(folded: string, label: OptionLabel): boolean {
-  return !label.isUpperCase && MEMBER_ACCESS.test(folded.slice(label.end - 2, label.end + 44));
+  return !label.isUpperCase && MEMBER_ACCESS.test(folded.slice(label.end - 2, label.end + MAX_MEMBER_LENGTH));
 }
 
 /** True when the label starts a line or a column, or follows the end of a stem: `Which is red? A. Mars` */

@@ -4,7 +4,7 @@ import { matchTypeTag } from './headings';
 
 export interface QuestionNumber {
   value: number;
-  /** Equal for the numbers of one list: 'word', 'parenthesized', 'outline', 'bare' or the delimiter. */
+  /** Equal for the numbers of one list: 'word', 'numero', 'parenthesized', 'outline', 'bare' or the delimiter. */
   style: string;
   /** True when the digits could be text, so they count only where this value is expected. */
   isTentative: boolean;
@@ -39,6 +39,8 @@ const NUMBER_PATTERNS: NumberPattern[] = [
   { pattern: /^\[?第 ?(\d{1,5}) ?小?[题題][.:、,\]]?/, style: 'word', isTentative: false },
   // `(4)`, `[4]`
   { pattern: /^[([] ?(\d{1,3}) ?[)\]][.、]?/, style: 'parenthesized', isTentative: false },
+  // `NO.4`, but also `No. 2 pencils`
+  { pattern: /^no[.:] ?(\d{1,5})[.:、)]?/i, style: 'numero', isTentative: true },
   // `1.4 Which`, `1-4. Which`
   { pattern: /^(?:\d{1,2}[.-]){1,2}(\d{1,3})(?:[.、)](?!\d)|\s)/, style: 'outline', isTentative: true },
   // `2.2020年`, but also `0.8倍`
@@ -47,10 +49,10 @@ const NUMBER_PATTERNS: NumberPattern[] = [
   { pattern: /^(\d{1,5})(?: ?[,。\-–/](?!\d)|(?![\d.,:%a-z-]))/, style: 'bare', isTentative: true },
 ];
 
-/** Before the number: the slot or the answer of `( B ) 4.`, `____ 4.` or `B 4.` */
 const MARK = '[A-Ha-hTXO○√×✓✗╳对错]';
+/** Before the number: the slot or the answer of `( B ) 4.`, `(2) 4.`, `____ 4.` or `B 4.` */
 const LEADING_SLOT = new RegExp(
-  `^(?:\\(\\s{0,12}${MARK}{0,8}\\s{0,12}\\)|_{1,12} ?${MARK}? ?_{1,12}|[A-HT√×]{1,5}(?=\\s|\\d+、))\\s*(?=\\d{1,5} ?[.、)] ?\\D.{3})`,
+  `^(?:\\(\\s{0,12}(?:[1-8]|${MARK}{0,8})\\s{0,12}\\)|_{1,12} ?${MARK}? ?_{1,12}|[A-HT√×]{1,5}(?=\\s|\\d+、))\\s*(?=\\d{1,5} ?[.、)] ?\\D.{3})`,
 );
 /** Before the number: indentation, a bullet, or the ordinal of `(二)1.` */
 const LEADING_DECORATION = /^[\s•●·*#]*(?:\([一二三四五六七八九十]\) ?(?=\d{1,5}[.、]))?/;

@@ -19,8 +19,11 @@ export interface InlineAnswers {
 
 type MarkSource = 'parentheses' | 'bareLetter' | 'asterisk';
 
-/** For each section, its item count and the number of items in which each source found something. */
-export type SectionUsage = Map<Section, Record<MarkSource | 'itemCount', number>>;
+/** 'blank' counts `__B__`, a padded letter and an underlined letter together, although their sources differ. */
+type MarkStyle = MarkSource | 'blank';
+
+/** For each section, its item count and the number of items that have each style of mark. */
+export type SectionUsage = Map<Section, Record<MarkStyle | 'itemCount', number>>;
 
 export function findInlineAnswers(item: Item): InlineAnswers {
   return {
@@ -36,12 +39,13 @@ export function hasCertainAnswer({ label, parentheses, bareLetter, asterisk }: I
 }
 
 export function recordUsage(usage: SectionUsage, section: Section, inline: InlineAnswers): void {
-  const counts = usage.get(section) ?? { itemCount: 0, parentheses: 0, bareLetter: 0, asterisk: 0 };
+  const counts = usage.get(section) ?? { itemCount: 0, parentheses: 0, bareLetter: 0, asterisk: 0, blank: 0 };
   usage.set(section, counts);
   counts.itemCount += 1;
   if (inline.parentheses) counts.parentheses += 1;
   if (inline.bareLetter) counts.bareLetter += 1;
   if (inline.asterisk) counts.asterisk += 1;
+  if (inline.parentheses?.isInBlank || inline.bareLetter?.isInBlank) counts.blank += 1;
 }
 
 /**
@@ -59,14 +63,15 @@ export function takeAnswers(
     answerTexts.forEach((answerText) => answers.push({ source, answerText }));
   const keyTexts = keyEntries.map((entry) => entry.answerText).filter((text) => text !== '');
   const statedText = inline.label[0] ?? keyTexts[0];
-  const isUsual = (source: MarkSource): boolean => {
+  const isUsual = (style: MarkStyle): boolean => {
     const counts = usage.get(item.section);
-    return counts !== undefined && counts[source] > Math.max(1, counts.itemCount / 2);
+    return counts !== undefined && counts[style] > Math.max(1, counts.itemCount / 2);
   };
   const isOnlyAnswer = (): boolean => !statedText && answers.length === 0 && !hasCertainAnswer(inline);
   const takeStemAnswer = (source: MarkSource, found: StemAnswer | null): void => {
     if (!found) return;
-    if (!found.isCertain && !(isUsual(source) && (isOnlyAnswer() || found.answerTexts[0] === statedText)))
+    const isUsualStyle = isUsual(source) || (found.isInBlank && isUsual('blank'));
+    if (!found.isCertain && !(isUsualStyle && (isOnlyAnswer() || found.answerTexts[0] === statedText)))
       return;
     addAnswers(source, found.answerTexts);
     item.stem = found.stem;

@@ -25,6 +25,8 @@ export function getEntries(group: KeyGroup, run: ItemRun): Map<number, KeyEntry>
   if (group.sequenceLines.length === 0) return group.entries;
   if (run.numbers.includes(NO_NUMBER)) return new Map();
   const answers = splitAnswers(group.sequenceLines.join(' '), run.items.length) ?? [];
+  // `AB CD` is not the key of four questions that each have several answers.
+  if (run.items[0].kind === 'multiple' && answers.every((answer) => answer.length === 1)) return new Map();
   const entries = answers.map((answer, index) => createKeyEntry(run.numbers[index], answer));
   return new Map(entries.map((entry) => [entry.number, entry]));
 }

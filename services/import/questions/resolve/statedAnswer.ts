@@ -13,6 +13,8 @@ export interface StemAnswer {
   stem: string;
   /** False when the letters could be text, so they count only where the section is answered this way. */
   isCertain: boolean;
+  /** True when the answer fills a blank that is drawn with underscores, spaces or an underline. */
+  isInBlank: boolean;
 }
 
 /** A letter in the stem could be text, so it is weaker evidence than a label or a key. */
@@ -26,7 +28,7 @@ export function formatMarkedOptions<Option>(
   isMarked: (option: Option) => boolean,
 ): string | null {
   const letters = options
-    .map((option, index) => (isMarked(option) ? String.fromCharCode(0x41 + index) : ''))
+    .map((option, index) => (isMarked(option) ? String.fromCharCode('A'.charCodeAt(0) + index) : ''))
     .join('');
   return letters.length > 0 && letters.length < options.length ? letters : null;
 }

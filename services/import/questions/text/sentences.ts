@@ -9,6 +9,8 @@ const MIN_WRAPPED_WIDTH = 56;
 /** `( )`, `(√)。` or `( ) B` at the end of a line. `run()` is code. */
 const FINAL_SLOT =
   /(?:^|[^a-z]|[a-z](?![([][)\]]))(?:[([]([^()[\]]*)[)\]]|\(\s*\)[\s.。]*([A-HTYN√×对错]{1,8}))[\s.。]*$/;
+/** `( )`, but not `run()` */
+const EMPTY_SLOT = /(?:^|[^A-Za-z])\(\s{0,40}\)/;
 /** The argument of `f(x)` */
 const VARIABLE = /^[a-z]+$/;
 /** `( )`, `____` or `……` inside a stem */
@@ -41,6 +43,10 @@ export function endsWithSlot(folded: string): boolean {
   const value = getFinalSlotValue(folded);
   if (value === null) return false;
   return value === '' || folded.endsWith(value) || endsWithTruthMark(folded);
+}
+
+export function hasEmptySlot(folded: string): boolean {
+  return folded.includes('(') && EMPTY_SLOT.test(folded);
 }
 
 export function endsSentence(folded: string): boolean {

@@ -2,25 +2,31 @@ import type { ItemOption } from '../../options/splitOptions';
 import { parseAnswerValue } from '../../text/answerValue';
 import { foldText } from '../../text/foldText';
 import { createWordPattern } from '../../text/words';
-import { ANSWER_LABELS } from '../../vocabulary';
+import { ANSWER_LABELS, CORRECT_OPTION_TAGS } from '../../vocabulary';
 import { formatMarkedOptions } from '../statedAnswer';
 
 export interface AsteriskAnswer {
   answerText: string;
   /** The options without the marks. */
   options: ItemOption[];
-  /** False when the asterisk could be text, as in `char *`. */
+  /** False when the mark could be text, as in `char *`. */
   isCertain: boolean;
 }
 
-/** `Venus ✓`, `Venus (correct answer)`, `金星（正确答案）` */
+const ANSWER_WORD = createWordPattern(ANSWER_LABELS);
+const TAG = createWordPattern(CORRECT_OPTION_TAGS);
+const DASH_OR_ARROW = '(?:<?[-–—=]{1,3}>?|[←→]) ?';
+/** `Venus ✓`, `Venus (correct)`, `金星（正确答案）`, `Venus - Correct answer`, but not `map.get(key)` */
 const FINAL_TICK = new RegExp(
-  `(?:[✓✔✅]|[(（]√[)）]|\\s√|[(（[【]${createWordPattern(ANSWER_LABELS)}[)）\\]】])$`,
+  `(?:[✓✔✅]|[(（]√[)）]|\\s√|(?:[（【]|(?<!\\w)[([])${ANSWER_WORD}[)）\\]】]|[([]${TAG}[)\\]]|${DASH_OR_ARROW}${TAG})$`,
   'i',
 );
+/** `Venus(correct)` and `Venus - correct`, but also `print(answer)` */
+const FINAL_ANSWER_WORD = new RegExp(`(?:[([]${ANSWER_WORD}[)\\]]| ${DASH_OR_ARROW}${ANSWER_WORD})$`, 'i');
 /** `Venus*`, `*Venus` */
 const TEXT_ASTERISK = /^\*(?=[^*]+$)|(?<=[^*])\*{1,3}$/;
-const MARK_CHARACTERS = '✓✔✅√)）]】*';
+/** A character of any mark, as a quick first test */
+const MARK_CHARACTER = /[✓✔✅√)）\]】*=←→–—-]/;
 
 function findTextMarks(options: ItemOption[], mark: RegExp, isCertain: boolean): AsteriskAnswer | null {
   const answerText = formatMarkedOptions(options, ({ text }) => text.length > 1 && mark.test(text));
@@ -46,11 +52,12 @@ function findColumnMarks(options: ItemOption[]): AsteriskAnswer | null {
 /** Finds the options that are marked with an asterisk, as in `*b. Venus`, or with a tick. */
 export function findAsteriskAnswer(options: ItemOption[]): AsteriskAnswer | null {
   if (options.every(({ text }) => text.includes('\t'))) return findColumnMarks(options);
-  const hasMark = options.some(
-    ({ text, hasAsterisk }) => hasAsterisk || text[0] === '*' || MARK_CHARACTERS.includes(text.slice(-1)),
-  );
-  if (!hasMark) return null;
+  if (!options.some(({ text, hasAsterisk }) => hasAsterisk || MARK_CHARACTER.test(text))) return null;
   const answerText = formatMarkedOptions(options, (option) => option.hasAsterisk);
   if (answerText) return { answerText, options, isCertain: true };
-  return findTextMarks(options, FINAL_TICK, true) ?? findTextMarks(options, TEXT_ASTERISK, false);
+  return (
+    findTextMarks(options, FINAL_TICK, true) ??
+    findTextMarks(options, FINAL_ANSWER_WORD, false) ??
+    findTextMarks(options, TEXT_ASTERISK, false)
+  );
 }

@@ -2,6 +2,7 @@ import type { Item } from '../../assemble/buildItem';
 import { type AnswerValue, getLetterIndex, getTruthIndexes, parseAnswerValue } from '../../text/answerValue';
 import { isCasedLetter } from '../../text/characters';
 import { foldText } from '../../text/foldText';
+import { hasEmptySlot } from '../../text/sentences';
 import { findOptionByText } from '../optionText';
 import type { StemAnswer } from '../statedAnswer';
 
@@ -18,8 +19,6 @@ interface Enclosure {
 
 /** `( B )`, `[AC]`, `__B__` */
 const ENCLOSURE = /[([]([^()[\]\n]{1,80})[)\]]|_([^_()\n]{1,12})_/g;
-/** `( )`, but not `run()` */
-const EMPTY_SLOT = /(?:^|[^A-Za-z])\(\s{0,40}\)/;
 /** What may follow the last parentheses of a stem */
 const STEM_END = /^[\s.。?:;,!_]*(?:\[image\]\s*)*$/;
 /** A unit, a variable or a part of a figure: `the force (N)`, `figure (a)` */
@@ -55,7 +54,7 @@ function rateEnclosure(
   folded: string,
   start: number,
   end: number,
-  hasEmptySlot: boolean,
+  isSlotElsewhere: boolean,
 ): number {
   const content = folded.slice(start, end);
   const textBefore = folded.slice(Math.max(0, start - CONTEXT_LENGTH), start - 1);
@@ -87,13 +86,12 @@ function rateEnclosure(
   const isInSentence = !isFullWidth && ENDS_WITH_WORD.test(textBefore);
   if (isInSentence ? isSymbol || textAfter[0] === '?' : isSymbol && !isAtEnd) return CONFIDENCE.possible;
   if (isAtEnd) return CONFIDENCE.certain;
-  return (isAtEdge || isFullWidth) && !hasEmptySlot ? CONFIDENCE.certain : CONFIDENCE.possible;
+  return (isAtEdge || isFullWidth) && !isSlotElsewhere ? CONFIDENCE.certain : CONFIDENCE.possible;
 }
 
-/** Finds `天空是（ B ）色` and empties the parentheses. Of several pairs, only the surest count. */
-export function findParenthesesAnswer(item: Item): StemAnswer | null {
-  const folded = foldText(item.stem);
-  const hasEmptySlot = folded.includes('(') && EMPTY_SLOT.test(folded);
+/** Returns the enclosures that share the highest confidence. */
+function findBestEnclosures(item: Item, folded: string): Enclosure[] {
+  const isSlotElsewhere = hasEmptySlot(folded);
   let best: Enclosure[] = [];
   ENCLOSURE.lastIndex = 0;
   for (let match = ENCLOSURE.exec(folded); match; match = ENCLOSURE.exec(folded)) {
@@ -101,23 +99,39 @@ export function findParenthesesAnswer(item: Item): StemAnswer | null {
     const end = ENCLOSURE.lastIndex - 1;
     const answerText = item.stem.slice(start, end).trim();
     const confidence =
-      answerText === '' ? CONFIDENCE.text : rateEnclosure(item, folded, start, end, hasEmptySlot);
+      answerText === '' ? CONFIDENCE.text : rateEnclosure(item, folded, start, end, isSlotElsewhere);
     if (confidence === CONFIDENCE.text) continue;
     if (confidence > (best[0]?.confidence ?? 0)) best = [];
     if (best.length === 0 || confidence === best[0].confidence)
       best.push({ start, end, answerText, confidence });
   }
-  if (best.length === 0) return null;
+  return best;
+}
+
+/** Finds the answer of `( B ) 4. …` or `天空是（ B ）色`, and empties the parentheses in the stem. */
+export function findParenthesesAnswer(item: Item): StemAnswer | null {
+  const { leadingAnswer } = item;
+  const folded = foldText(item.stem);
+  const best = findBestEnclosures(item, folded).filter(
+    ({ confidence }) => !leadingAnswer || confidence === CONFIDENCE.padded,
+  );
+  if (best.length === 0) {
+    return leadingAnswer
+      ? { answerTexts: [leadingAnswer], stem: item.stem, isCertain: true, isInBlank: false }
+      : null;
+  }
 
   const pieces = best.map(
     ({ start, end }, index) =>
       item.stem.slice(best[index - 1]?.end ?? 0, start) + (folded[end] === '_' ? '__' : ' '),
   );
   const answerTexts = best.map((enclosure) => enclosure.answerText);
+  if (leadingAnswer) answerTexts.unshift(leadingAnswer);
   return {
     // Several blanks share a multiple-choice answer. Anywhere else, different letters contradict each other.
     answerTexts: item.kind === 'multiple' ? [Array.from(new Set(answerTexts)).join(', ')] : answerTexts,
     stem: pieces.join('') + item.stem.slice(best[best.length - 1].end),
     isCertain: best[0].confidence > CONFIDENCE.possible,
+    isInBlank: folded[best[0].end] === '_',
   };
 }
