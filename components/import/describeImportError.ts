@@ -31,6 +31,7 @@ const WORD_MESSAGES: Record<ImportErrorCode, string> = {
   wordXml: `It is a Word XML file. ${RESAVE}`,
   altChunk: `Its text is embedded in another format. ${RESAVE}`,
   notWordDocument: 'It is not a Word document. Quizleaf reads .doc, .docx and .tiku files.',
+  workerFailed: 'Quizleaf ran into a problem of its own. Restart the app and try again.',
   noQuestions: 'Quizleaf looks for numbered questions with lettered options or a true/false answer.',
 };
 

@@ -1,11 +1,11 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 
 import type { HapticEffect, Haptics } from '@/types/services';
 
 const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   selection: () => selectionAsync(),
-  correct: () => notificationAsync(NotificationFeedbackType.Success),
-  wrong: () => notificationAsync(NotificationFeedbackType.Error),
+  correct: () => impactAsync(ImpactFeedbackStyle.Light),
+  wrong: () => impactAsync(ImpactFeedbackStyle.Medium),
 };
 
 export const haptics: Haptics = {

@@ -1,10 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 
+import { SUPPORTED_EXTENSION } from '@/constants/files';
 import type { SourceFile } from '@/types/services';
 
 /** Where iOS puts its copies of picked and incoming files, relative to the app's container. */
 const COPY_DIRECTORIES = ['tmp/', 'Documents/Inbox/'];
-const SUPPORTED_EXTENSION = /\.(docx?|tiku)$/i;
 
 /** The last segment of a content URI is often a row id such as "msf:1042", which is not a name. */
 function getNameFromUri(file: File): string | null {

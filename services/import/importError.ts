@@ -15,7 +15,9 @@ export type ImportErrorCode =
   | 'altChunk'
   /** Any other kind of file, such as a PDF, a spreadsheet or plain text. */
   | 'notWordDocument'
-  | 'noQuestions';
+  | 'noQuestions'
+  /** The worker failed for a reason that is not known to be the document. */
+  | 'workerFailed';
 
 /** An expected import failure. code selects the user's message; message is for developers. */
 export class ImportError extends Error {

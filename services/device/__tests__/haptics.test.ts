@@ -1,19 +1,19 @@
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { impactAsync, selectionAsync } from 'expo-haptics';
 
 import { haptics } from '../haptics';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(async () => {}),
+  impactAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
 
 it.each([
-  ['correct', 'success'],
-  ['wrong', 'error'],
-])('plays effect=%s as the %s notification', (effect, expected) => {
+  ['correct', 'light'],
+  ['wrong', 'medium'],
+])('plays effect=%s as one %s impact', (effect, expected) => {
   haptics.playEffect(effect);
-  expect(notificationAsync).toHaveBeenLastCalledWith(expected);
+  expect(impactAsync).toHaveBeenLastCalledWith(expected);
 });
 
 it('plays effect=selection as selection feedback', () => {
@@ -24,7 +24,7 @@ it('plays effect=selection as selection feedback', () => {
 it('handles the rejection of a device without haptics', () => {
   const rejection = Promise.reject(new Error('Haptics are unavailable'));
   const catchSpy = jest.spyOn(rejection, 'catch');
-  notificationAsync.mockReturnValueOnce(rejection);
+  impactAsync.mockReturnValueOnce(rejection);
   haptics.playEffect('wrong');
   expect(catchSpy).toHaveBeenCalled();
 });

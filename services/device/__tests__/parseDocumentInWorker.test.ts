@@ -126,10 +126,10 @@ describe('failure', () => {
       () =>
         jest.requireMock('react-native-worklets').createWorkletRuntime.mockImplementation(throwRangeError),
     ],
-  ])('has code=damaged when %s', async (_description, mockFailure) => {
+  ])('has code=workerFailed when %s', async (_description, mockFailure) => {
     mockFailure();
     await expect(parseInWorker()).rejects.toMatchObject({
-      code: 'damaged',
+      code: 'workerFailed',
       message: expect.stringContaining('RangeError: offset=9'),
     });
   });

@@ -46,7 +46,7 @@ export const parseDocumentInWorker: ParseDocument = async (bytes, onProgress, is
     });
   } catch (error) {
     if (error instanceof ImportError) throw error;
-    throw new ImportError('damaged', `The worker failed to start: ${String(error)}`);
+    throw new ImportError('workerFailed', `The worker failed to start: ${String(error)}`);
   } finally {
     clearInterval(pollTimer);
   }

@@ -16,6 +16,6 @@ export function startParseJob(job: ParseJob): void {
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     .then(() => (require('./runParseJob') as WorkerModule).runParseJob(job))
     .catch((error: unknown) => {
-      scheduleOnRN(job.onMessage, { type: 'error', code: 'damaged', description: String(error) });
+      scheduleOnRN(job.onMessage, { type: 'error', code: 'workerFailed', description: String(error) });
     });
 }
