@@ -76,6 +76,13 @@ it('deletes every row of the bank and no row of another', async () => {
   expect(await countRowsByTable()).toEqual(expectedCounts);
 });
 
+it('returns the space of a deleted bank', async () => {
+  const readPageCount = () => device.connection.readRows('PRAGMA page_count', []);
+  const expectedPageCount = await readPageCount();
+  await deleteBank(context, await seedBank(context, buildQuestions(500)));
+  expect(await readPageCount()).toEqual(expectedPageCount);
+});
+
 it('deletes the exported files of the bank', async () => {
   const bankId = await seedPractisedBank();
   await exportBank(context, bankId);
