@@ -35,12 +35,9 @@ export function useBankActions({
   const { chooseAction, confirmAction } = usePrompts();
 
   async function promptRename(bank: Bank): Promise<void> {
-    const isRenamed = await showOverlay<boolean>('top', (close) => (
-      <RenameDialog bank={bank} onClose={close} />
+    await showOverlay('top', (close) => (
+      <RenameDialog bank={bank} onRenamed={onRenamed} onClose={() => close(null)} />
     ));
-    if (!isRenamed) return;
-    showSuccessToast('Bank renamed');
-    onRenamed();
   }
 
   async function shareBank(bank: Bank): Promise<void> {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { buildStartSheet } from '@/components/practice/buildStartSheet';
@@ -17,6 +18,7 @@ interface SessionStarter {
 }
 
 export function useSessionStarter(onStarted: (sessionId: string) => void): SessionStarter {
+  const navigation = useNavigation();
   const services = useServices();
   const { chooseAction } = usePrompts();
   const [startingMode, setStartingMode] = useState<PracticeMode | null>(null);
@@ -26,7 +28,9 @@ export function useSessionStarter(onStarted: (sessionId: string) => void): Sessi
     const scope = startSheet ? await chooseAction(startSheet) : 'all';
     if (!scope) return;
     setStartingMode(mode);
-    onStarted(await startSession(services, bankId, mode, scope).finally(() => setStartingMode(null)));
+    const sessionId = await startSession(services, bankId, mode, scope).finally(() => setStartingMode(null));
+    // A user who left during the write finds the session under Continue.
+    if (navigation.isFocused()) onStarted(sessionId);
   });
 
   return { startMode, startingMode };

@@ -5,9 +5,9 @@ import { moveToQuestion } from '@/services/practice/moveToQuestion';
 import { recordAnswer } from '@/services/practice/recordAnswer';
 import { resumeSession, type SessionStep } from '@/services/practice/resumeSession';
 import type { ServiceContext } from '@/services/serviceContext';
-import { findAdjacentIndex, type Direction } from '@/services/storage/sessionOrderRepository';
+import { findAdjacentIndex, listOutcomes, type Direction } from '@/services/storage/sessionOrderRepository';
 import type { MistakeChange } from '@/types/mistake';
-import type { SessionSummary } from '@/types/session';
+import type { QuestionOutcome, SessionSummary } from '@/types/session';
 import { toggleIndex } from '@/utils/toggleIndex';
 
 export interface PracticeState {
@@ -26,6 +26,7 @@ export interface PracticeState {
   submitAnswer(displayIndexes: number[]): Promise<void>;
   showAdjacentQuestion(direction: Direction): Promise<void>;
   showQuestion(questionIndex: number, questionNumber: number): Promise<void>;
+  listOutcomes(): Promise<QuestionOutcome[]>;
   finishSession(): Promise<void>;
 }
 
@@ -95,6 +96,8 @@ export function createPracticeStore(services: ServiceContext, sessionId: string)
         const step = { mode, position: { ...position, questionNumber }, sessionQuestion };
         set({ step, selectedIndexes: [], mistakeChange: null });
       },
+
+      listOutcomes: () => listOutcomes(services.database, sessionId),
 
       finishSession: async () => set({ summary: await finishSession(services, sessionId) }),
     };

@@ -10,6 +10,12 @@ export interface QuestionContent {
   explanation: string | null;
 }
 
+/** Content in a form. */
+export interface EditableQuestion extends QuestionContent {
+  /** What the type 'truefalse' replaced. Changing the type again restores it. It is never saved. */
+  replacedChoices?: Pick<QuestionContent, 'options' | 'correct'>;
+}
+
 export interface Question extends QuestionContent {
   id: string;
   bankId: string;

@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 
+import { createRange } from './createRange';
+
 /** Returns the date of time in the device's time zone, as YYYY-MM-DD. */
 export function formatLocalDay(time: number | Date): string {
   return format(time, 'yyyy-MM-dd');
@@ -9,9 +11,7 @@ export function formatLocalDay(time: number | Date): string {
 
 /** Returns dayCount consecutive local days, ending with the day of currentTime. */
 export function listRecentDays(currentTime: number, dayCount: number): string[] {
-  return Array.from({ length: dayCount }, (_, index) =>
-    formatLocalDay(subDays(currentTime, dayCount - 1 - index)),
-  );
+  return createRange(dayCount).map((index) => formatLocalDay(subDays(currentTime, dayCount - 1 - index)));
 }
 
 /** '2027-01-07' gives '7 Jan'. */

@@ -1,16 +1,25 @@
 import { TRUE_FALSE_OPTIONS } from '@/constants/question';
-import type { QuestionContent, QuestionType } from '@/types/question';
+import type { EditableQuestion, QuestionContent, QuestionType } from '@/types/question';
 
 import { areArraysEqual } from './areArraysEqual';
 import { toggleIndex } from './toggleIndex';
 
 /** An answer that the new type cannot hold is cleared, so that the user chooses it again. */
-export function changeQuestionType(question: QuestionContent, type: QuestionType): QuestionContent {
-  if (type === 'truefalse' && !areArraysEqual(question.options, TRUE_FALSE_OPTIONS)) {
-    return { ...question, type, options: [...TRUE_FALSE_OPTIONS], correct: [] };
+export function changeQuestionType(question: EditableQuestion, type: QuestionType): EditableQuestion {
+  if (type === question.type) return question;
+  const { replacedChoices, ...content } = question;
+  const { options, correct } = replacedChoices ?? content;
+  if (type === 'truefalse' && !areArraysEqual(options, TRUE_FALSE_OPTIONS)) {
+    return {
+      ...content,
+      type,
+      options: [...TRUE_FALSE_OPTIONS],
+      correct: [],
+      replacedChoices: { options, correct },
+    };
   }
-  const hasTooManyAnswers = type !== 'multiple' && question.correct.length > 1;
-  return { ...question, type, correct: hasTooManyAnswers ? [] : question.correct };
+  const hasTooManyAnswers = type !== 'multiple' && correct.length > 1;
+  return { ...content, type, options, correct: hasTooManyAnswers ? [] : correct };
 }
 
 /** Marks optionIndex within the current type: a toggle for multiple choice, otherwise the only answer. */

@@ -6,6 +6,8 @@ import { areArraysEqual } from './areArraysEqual';
 
 export interface ValidationError {
   field: 'stem' | 'options' | 'correct';
+  /** Set when the error is in one option's text. */
+  optionIndex?: number;
   /** Shown to the user beside the field. */
   message: string;
 }
@@ -15,9 +17,7 @@ function findOptionsError({ type, options }: QuestionContent): string | null {
     return areArraysEqual(options, TRUE_FALSE_OPTIONS) ? null : 'The options must be True and False.';
   }
   if (options.length < MIN_OPTION_COUNT) return `Add at least ${MIN_OPTION_COUNT} options.`;
-  if (options.length > MAX_OPTION_COUNT) return `Keep at most ${MAX_OPTION_COUNT} options.`;
-  const emptyIndex = options.findIndex((option) => option.trim() === '');
-  return emptyIndex === -1 ? null : `Option ${OPTION_LETTERS[emptyIndex]} is empty.`;
+  return options.length > MAX_OPTION_COUNT ? `Keep at most ${MAX_OPTION_COUNT} options.` : null;
 }
 
 function findCorrectError({ type, options, correct }: QuestionContent): string | null {
@@ -35,6 +35,14 @@ export function validateQuestion(question: QuestionContent): ValidationError[] {
   if (question.stem.trim() === '') errors.push({ field: 'stem', message: 'Enter the question.' });
   const optionsError = findOptionsError(question);
   if (optionsError) errors.push({ field: 'options', message: optionsError });
+  question.options.slice(0, MAX_OPTION_COUNT).forEach((option, optionIndex) => {
+    if (option.trim() !== '') return;
+    errors.push({
+      field: 'options',
+      optionIndex,
+      message: `Option ${OPTION_LETTERS[optionIndex]} is empty.`,
+    });
+  });
   const correctError = findCorrectError(question);
   if (correctError) errors.push({ field: 'correct', message: correctError });
   return errors;

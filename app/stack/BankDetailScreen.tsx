@@ -14,6 +14,7 @@ import { MODE_LABELS } from '@/constants/labels';
 import { SPACING } from '@/constants/theme';
 import { useBankActions } from '@/hooks/useBankActions';
 import { useFocusQuery } from '@/hooks/useFocusQuery';
+import { useRouteActions } from '@/hooks/useRouteActions';
 import { useSessionStarter } from '@/hooks/useSessionStarter';
 import { loadBankDetail } from '@/services/library/bankQueries';
 import { formatPosition } from '@/utils/format';
@@ -23,7 +24,8 @@ import type { StackScreenProps } from './screenProps';
 export function BankDetailScreen({ navigation, route }: StackScreenProps<'BankDetail'>): ReactElement {
   const { bankId } = route.params;
   const query = useFocusQuery(useCallback((services) => loadBankDetail(services, bankId), [bankId]));
-  const runBankAction = useBankActions({ onRenamed: query.reloadData, onDeleted: navigation.goBack });
+  const { closeRoute } = useRouteActions();
+  const runBankAction = useBankActions({ onRenamed: query.reloadData, onDeleted: closeRoute });
   const openSession = (sessionId: string): void => navigation.navigate('Practice', { sessionId });
   const { startMode, startingMode } = useSessionStarter(openSession);
 
@@ -56,6 +58,7 @@ export function BankDetailScreen({ navigation, route }: StackScreenProps<'BankDe
             <Button
               label={`Continue · ${MODE_LABELS[resumePoint.mode]} ${formatPosition(resumePoint)}`}
               icon="play"
+              isDisabled={startingMode !== null}
               onPress={() => openSession(resumePoint.sessionId)}
             />
           )}

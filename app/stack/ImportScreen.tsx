@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { useReplaceRoute } from '@/hooks/useReplaceRoute';
+import { useRouteActions } from '@/hooks/useRouteActions';
 import { useServices } from '@/hooks/useServices';
 import { readBankFile, type TikuImport, type WordImport } from '@/services/library/readBankFile';
 import { getImportRequest } from '@/stores/importRequests';
@@ -22,7 +22,7 @@ const INITIAL_STATE: ImportState = { status: 'reading', progress: { processedCou
 /** Reads one file and shows the screen for its current stage. Leaving the route cancels the parser. */
 export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>): ReactElement {
   const services = useServices();
-  const replaceRoute = useReplaceRoute();
+  const { replaceRoute } = useRouteActions();
   const request = getImportRequest(route.params.importId);
   const [state, setState] = useState(INITIAL_STATE);
 

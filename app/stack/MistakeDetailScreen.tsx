@@ -13,6 +13,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useMutation } from '@/hooks/useMutation';
 import { useQuestionQuery } from '@/hooks/useQuestionQuery';
+import { useRouteActions } from '@/hooks/useRouteActions';
 import { useServices } from '@/hooks/useServices';
 import { removeMistake } from '@/services/library/mistakeBook';
 import { formatAnswer } from '@/services/practice/displayQuestion';
@@ -20,15 +21,16 @@ import { formatCount } from '@/utils/format';
 
 import type { StackScreenProps } from './screenProps';
 
-export function MistakeDetailScreen({ navigation, route }: StackScreenProps<'MistakeDetail'>): ReactElement {
+export function MistakeDetailScreen({ route }: StackScreenProps<'MistakeDetail'>): ReactElement {
   const { questionId, wrongCount } = route.params;
   const services = useServices();
+  const { closeRoute } = useRouteActions();
   const query = useQuestionQuery(questionId);
 
   const removeFromBook = useMutation(async () => {
     await removeMistake(services, questionId);
     showSuccessToast('Removed from the book');
-    navigation.goBack();
+    closeRoute();
   });
 
   const header = <StackHeader title="Mistake" />;

@@ -6,7 +6,7 @@ import { PendingScreen } from '@/components/ui/PendingScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePrompts } from '@/hooks/usePrompts';
-import { useReplaceRoute } from '@/hooks/useReplaceRoute';
+import { useRouteActions } from '@/hooks/useRouteActions';
 import { useServices } from '@/hooks/useServices';
 import { pauseSession } from '@/services/practice/endSession';
 import { createPracticeStore } from '@/stores/practiceStore';
@@ -16,7 +16,7 @@ import type { StackScreenProps } from './screenProps';
 export function PracticeScreen({ route }: StackScreenProps<'Practice'>): ReactElement {
   const { sessionId } = route.params;
   const services = useServices();
-  const replaceRoute = useReplaceRoute();
+  const { replaceRoute } = useRouteActions();
   const { confirmAction } = usePrompts();
   const [store] = useState(() => createPracticeStore(services, sessionId));
   const practice = useStore(store);
@@ -44,7 +44,7 @@ export function PracticeScreen({ route }: StackScreenProps<'Practice'>): ReactEl
     replaceRoute('SessionSummary', summary);
   }, [bypassLeaveGuard, replaceRoute, summary]);
 
-  if (step) return <PracticeSession sessionId={sessionId} step={step} practice={practice} />;
+  if (step) return <PracticeSession step={step} practice={practice} />;
   return (
     <PendingScreen
       header={<StackHeader backButton="close" />}

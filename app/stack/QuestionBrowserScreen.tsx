@@ -13,7 +13,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { TextField } from '@/components/ui/TextField';
 import { QUESTION_PAGE_SIZE } from '@/constants/limits';
 import { useFocusQuery } from '@/hooks/useFocusQuery';
-import { searchQuestions } from '@/services/storage/questionRepository';
+import { loadQuestionList } from '@/services/library/bankQueries';
 
 import type { StackScreenProps } from './screenProps';
 
@@ -25,10 +25,7 @@ export function QuestionBrowserScreen({ route }: StackScreenProps<'QuestionBrows
   const [rowLimit, setRowLimit] = useState(QUESTION_PAGE_SIZE);
   const query = useFocusQuery(
     useCallback(
-      async ({ database }) => ({
-        questions: await searchQuestions(database, bankId, searchText, rowLimit),
-        isFiltered: searchText.trim() !== '',
-      }),
+      (services) => loadQuestionList(services, bankId, searchText, rowLimit),
       [bankId, rowLimit, searchText],
     ),
   );

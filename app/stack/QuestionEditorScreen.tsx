@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { showSuccessToast } from '@/components/overlay/toast';
@@ -12,6 +11,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMutation } from '@/hooks/useMutation';
 import { usePrompts } from '@/hooks/usePrompts';
 import { useQuestionQuery } from '@/hooks/useQuestionQuery';
+import { useRouteActions } from '@/hooks/useRouteActions';
 import { useServices } from '@/hooks/useServices';
 import { useSubmit } from '@/hooks/useSubmit';
 import { deleteQuestion, editQuestion } from '@/services/library/questionCommands';
@@ -25,7 +25,7 @@ import type { StackScreenProps } from './screenProps';
 const TITLE = 'Edit question';
 
 function QuestionEditor({ question }: { question: Question }): ReactElement {
-  const navigation = useNavigation();
+  const { closeRoute } = useRouteActions();
   const services = useServices();
   const { confirmAction } = usePrompts();
   const [content, setContent] = useState(() => pickQuestionContent(question));
@@ -42,7 +42,7 @@ function QuestionEditor({ question }: { question: Question }): ReactElement {
   function closeEditor(toastMessage: string): void {
     showSuccessToast(toastMessage);
     bypassLeaveGuard();
-    navigation.goBack();
+    closeRoute();
   }
 
   const { submitForm, isSubmitting, submitError } = useSubmit('Save', async () => {
@@ -91,5 +91,5 @@ export function QuestionEditorScreen({ route }: StackScreenProps<'QuestionEditor
   const query = useQuestionQuery(route.params.questionId);
   if (query.status !== 'loaded')
     return <PendingScreen header={<StackHeader title={TITLE} />} query={query} />;
-  return <QuestionEditor question={query.data} />;
+  return <QuestionEditor key={query.data.id} question={query.data} />;
 }

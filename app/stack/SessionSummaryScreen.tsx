@@ -14,10 +14,10 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { MODE_LABELS } from '@/constants/labels';
 import { SPACING } from '@/constants/theme';
 import { useFocusQuery } from '@/hooks/useFocusQuery';
-import { useReplaceRoute } from '@/hooks/useReplaceRoute';
+import { useRouteActions } from '@/hooks/useRouteActions';
 import { useSessionStarter } from '@/hooks/useSessionStarter';
+import { loadBankDetail } from '@/services/library/bankQueries';
 import { getAccuracyPercent } from '@/services/stats/metrics';
-import { getBank } from '@/services/storage/bankRepository';
 import { formatCount, formatNumber } from '@/utils/format';
 
 import type { StackScreenProps } from './screenProps';
@@ -27,14 +27,14 @@ export function SessionSummaryScreen({
   route,
 }: StackScreenProps<'SessionSummary'>): ReactElement {
   const { bankId, mode, outcomeCounts } = route.params;
-  const query = useFocusQuery(useCallback(({ database }) => getBank(database, bankId), [bankId]));
-  const replaceRoute = useReplaceRoute();
+  const query = useFocusQuery(useCallback((services) => loadBankDetail(services, bankId), [bankId]));
+  const { replaceRoute } = useRouteActions();
   const { startMode } = useSessionStarter((sessionId) => replaceRoute('Practice', { sessionId }));
 
   if (query.status !== 'loaded')
     return <PendingScreen header={<StackHeader backButton="close" />} query={query} />;
 
-  const bank = query.data;
+  const { bank } = query.data;
   const { correct: correctCount, wrong: wrongCount, unanswered: unansweredCount } = outcomeCounts;
   const accuracyPercent = getAccuracyPercent({ correctCount, answerCount: correctCount + wrongCount });
   return (

@@ -13,14 +13,16 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useBankActions } from '@/hooks/useBankActions';
 import { useFocusQuery } from '@/hooks/useFocusQuery';
 import { useImportPicker } from '@/hooks/useImportPicker';
+import { useRouteActions } from '@/hooks/useRouteActions';
 import { loadLibrary } from '@/services/library/bankQueries';
 import { formatLongDay } from '@/utils/localDay';
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
+  const { pushRoute } = useRouteActions();
   const query = useFocusQuery(loadLibrary);
   const runBankAction = useBankActions({ onRenamed: query.reloadData, onDeleted: query.reloadData });
-  const pickFile = useImportPicker((importId) => navigation.navigate('Import', { importId }));
+  const pickFile = useImportPicker((importId) => pushRoute('Import', { importId }));
 
   const plainHeader = <TabHeader caption="Quizleaf" title="Library" />;
   if (query.status !== 'loaded') return <PendingScreen header={plainHeader} query={query} />;

@@ -45,11 +45,11 @@ function describeNextStep({ status, content }: PreviewCard): string {
     case 'invalid':
       return `${validateQuestion(content)[0].message} Edit the card to fix it.`;
     case 'unconfirmed':
-      return 'Confirm it, or tap options to change the answer.';
+      return 'Tap options to mark or unmark them, then confirm.';
     case 'missingImage':
       return 'Pictures and equations are not imported. You can save it anyway.';
     case 'ready':
-      return 'Tap options to change the answer.';
+      return 'Tap options to mark or unmark them.';
   }
 }
 

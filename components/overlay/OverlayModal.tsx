@@ -1,10 +1,12 @@
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+
+import { useModalLifecycle } from './useModalLifecycle';
 
 /**
  * 'bottom' is a sheet; the others are dialogs. A dialog with a text input uses 'top', because Android does
@@ -12,7 +14,6 @@ import { useTheme } from '@/hooks/useTheme';
  */
 export type OverlayPlacement = 'top' | 'center' | 'bottom';
 
-const ANIMATION_DURATION_MS = 150;
 const TOP_MARGIN = 40;
 const SLIDE_DISTANCES: Record<OverlayPlacement, number> = { top: 12, center: 12, bottom: 80 };
 
@@ -34,21 +35,7 @@ export function OverlayModal({
 }: OverlayModalProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [opacity] = useState(() => new Animated.Value(0));
-  const [isVisible, setIsVisible] = useState(true);
-
-  const hideModal = useEffectEvent(() => {
-    setIsVisible(false);
-    // Android has no onDismiss event, and it can show the next modal at once.
-    if (Platform.OS === 'android') onClosed();
-  });
-
-  useEffect(() => {
-    const config = { toValue: isClosing ? 0 : 1, duration: ANIMATION_DURATION_MS, useNativeDriver: true };
-    Animated.timing(opacity, config).start(() => {
-      if (isClosing) hideModal();
-    });
-  }, [isClosing, opacity]);
+  const { modalProps, isShown, opacity } = useModalLifecycle(isClosing, onClosed);
 
   const translateY = opacity.interpolate({
     inputRange: [0, 1],
@@ -60,28 +47,25 @@ export function OverlayModal({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={isVisible}
+      {...modalProps}
       onRequestClose={onRequestClose}
-      onDismiss={onClosed}
     >
-      <Animated.View style={[layout.fill, { opacity, backgroundColor: colors.backdrop }]}>
-        <KeyboardAvoidingView behavior="padding" style={layout.fill} onAccessibilityEscape={onRequestClose}>
+      <Animated.View
+        onAccessibilityEscape={onRequestClose}
+        style={[layout.fill, { opacity, backgroundColor: colors.backdrop }]}
+      >
+        <KeyboardAvoidingView behavior="padding" style={layout.fill}>
           <View style={[styles.area, styles[placement], { paddingTop: insets.top + TOP_MARGIN }]}>
+            <Pressable aria-hidden onPress={onRequestClose} style={StyleSheet.absoluteFill} />
             <Animated.View
               style={[
                 isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
                 { backgroundColor: colors.surface, transform: [{ translateY }] },
               ]}
             >
-              {children}
+              {/* Android ignores autoFocus on an input that mounts before its window is shown. */}
+              {isShown && children}
             </Animated.View>
-            {/* Last in the tree, so that a screen reader starts with the content. */}
-            <Pressable
-              role="button"
-              aria-label="Dismiss"
-              onPress={onRequestClose}
-              style={StyleSheet.absoluteFill}
-            />
           </View>
         </KeyboardAvoidingView>
       </Animated.View>
@@ -94,9 +78,8 @@ const styles = StyleSheet.create({
   top: { justifyContent: 'flex-start', padding: SPACING.gutter },
   center: { justifyContent: 'center', padding: SPACING.gutter },
   bottom: { justifyContent: 'flex-end' },
-  dialog: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: 380, borderRadius: RADII.overlay },
+  dialog: { flexShrink: 1, width: '100%', maxWidth: 380, borderRadius: RADII.overlay },
   sheet: {
-    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: 560,

@@ -24,12 +24,14 @@ const MISTAKE_CHANGE_LABELS: Record<Exclude<MistakeChange, 'none'>, string> = {
 
 interface FeedbackCardProps {
   feedback: Feedback;
-  mistakeChange: MistakeChange;
+  /** Null on a revisited question, where the stem is announced instead of the result. */
+  mistakeChange: MistakeChange | null;
 }
 
 export function FeedbackCard({ feedback, mistakeChange }: FeedbackCardProps): ReactElement {
   const { label, icon, color } = RESULTS[feedback.isCorrect ? 'correct' : 'wrong'];
-  useAnnouncement(feedback.isCorrect ? label : `${label}. Correct answer: ${feedback.answerText}`);
+  const announcement = feedback.isCorrect ? label : `${label}. Correct answer: ${feedback.answerText}`;
+  useAnnouncement(mistakeChange === null ? null : announcement);
   return (
     <Card>
       <View style={layout.wrappingRow}>
@@ -37,7 +39,7 @@ export function FeedbackCard({ feedback, mistakeChange }: FeedbackCardProps): Re
         <AppText variant="cardTitle" color={color} style={layout.grow}>
           {label}
         </AppText>
-        {mistakeChange !== 'none' && (
+        {mistakeChange !== null && mistakeChange !== 'none' && (
           <AppText variant="caption" color="textMuted">
             {MISTAKE_CHANGE_LABELS[mistakeChange]}
           </AppText>

@@ -69,7 +69,7 @@ export function PracticeQuestion({
       )}
       {feedback && (
         <View onLayout={scrollToFeedback}>
-          <FeedbackCard feedback={feedback} mistakeChange={mistakeChange ?? 'none'} />
+          <FeedbackCard feedback={feedback} mistakeChange={mistakeChange} />
         </View>
       )}
     </ScrollView>

@@ -8,10 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useMutation } from '@/hooks/useMutation';
 import { usePrompts, type SheetAction } from '@/hooks/usePrompts';
-import { useServices } from '@/hooks/useServices';
 import { countOutcomes } from '@/services/practice/countOutcomes';
 import type { SessionStep } from '@/services/practice/resumeSession';
-import { listOutcomes } from '@/services/storage/sessionOrderRepository';
 import type { PracticeState } from '@/stores/practiceStore';
 import type { QuestionOutcome } from '@/types/session';
 import { formatCount, formatPosition } from '@/utils/format';
@@ -25,24 +23,22 @@ const UNANSWERED_ACTIONS: SheetAction<'answer' | 'finish'>[] = [
     value: 'answer',
     icon: 'arrow-undo-outline',
     label: 'Keep answering',
-    description: 'Go to the first one you skipped',
+    description: 'Go to the first unanswered one',
   },
   {
     value: 'finish',
     icon: 'flag-outline',
     label: 'Finish session',
-    description: 'Skipped questions are not mistakes',
+    description: 'They will not count as mistakes',
   },
 ];
 
 interface PracticeSessionProps {
-  sessionId: string;
   step: SessionStep;
   practice: PracticeState;
 }
 
-export function PracticeSession({ sessionId, step, practice }: PracticeSessionProps): ReactElement {
-  const { database } = useServices();
+export function PracticeSession({ step, practice }: PracticeSessionProps): ReactElement {
   const { showOverlay } = useOverlay();
   const { chooseAction } = usePrompts();
   // All actions share one guard, so that an answer cannot overlap a move to another question.
@@ -55,16 +51,16 @@ export function PracticeSession({ sessionId, step, practice }: PracticeSessionPr
   }
 
   async function openGrid(): Promise<void> {
-    const outcomes = await listOutcomes(database, sessionId);
+    const outcomes = await practice.listOutcomes();
     const selection = await showOverlay<GridSelection>('bottom', (close) => (
       <QuestionGrid outcomes={outcomes} currentIndex={questionNumber - 1} onSelect={close} />
     ));
-    if (selection === 'finish') await practice.finishSession();
+    if (selection === 'finish') await promptFinish();
     else if (selection !== null) await showOutcome(outcomes, selection);
   }
 
   async function promptFinish(): Promise<void> {
-    const outcomes = await listOutcomes(database, sessionId);
+    const outcomes = await practice.listOutcomes();
     const unansweredCount = countOutcomes(outcomes).unanswered;
     const title = `${formatCount(unansweredCount, 'question')} unanswered`;
     const choice =

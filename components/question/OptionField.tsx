@@ -16,10 +16,11 @@ import { LetterBubble } from './LetterBubble';
 interface OptionFieldProps {
   question: QuestionContent;
   optionIndex: number;
+  error: string | null;
   onChange: (question: QuestionContent) => void;
 }
 
-export function OptionField({ question, optionIndex, onChange }: OptionFieldProps): ReactElement {
+export function OptionField({ question, optionIndex, error, onChange }: OptionFieldProps): ReactElement {
   const letter = formatOptionLabel(optionIndex);
   const isCorrect = question.correct.includes(optionIndex);
   const isEditable = question.type !== 'truefalse';
@@ -52,6 +53,7 @@ export function OptionField({ question, optionIndex, onChange }: OptionFieldProp
           isLabelHidden
           placeholder={`Option ${letter}`}
           multiline
+          error={error}
           readOnly={!isEditable}
           value={question.options[optionIndex]}
           onChangeText={(text) => onChange(setOptionText(question, optionIndex, text))}
@@ -63,6 +65,6 @@ export function OptionField({ question, optionIndex, onChange }: OptionFieldProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  mark: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  row: { flexDirection: 'row' },
+  mark: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, marginTop: 2, justifyContent: 'center' },
 });

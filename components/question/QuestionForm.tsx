@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,7 @@ import { layout } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_OPTION_COUNT } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
-import type { QuestionContent, QuestionType } from '@/types/question';
+import type { EditableQuestion, QuestionType } from '@/types/question';
 import { addOption, changeQuestionType } from '@/utils/questionEdits';
 import { validateQuestion, type ValidationError } from '@/utils/validateQuestion';
 
@@ -22,26 +22,18 @@ const TYPE_CHIPS: { type: QuestionType; label: string }[] = [
 ];
 
 interface QuestionFormProps {
-  question: QuestionContent;
-  onChange: (question: QuestionContent) => void;
+  question: EditableQuestion;
+  onChange: (question: EditableQuestion) => void;
 }
 
 /** The fields of one question, for a preview card and for the editor. */
 export function QuestionForm({ question, onChange }: QuestionFormProps): ReactElement {
-  /** What True/false replaced. Switching back restores it, so that typed options are not lost. */
-  const replacedFields = useRef<Partial<QuestionContent>>({});
   const errors = validateQuestion(question);
 
-  function findError(field: ValidationError['field']): string | null {
-    return errors.find((error) => error.field === field)?.message ?? null;
-  }
-
-  function selectType(type: QuestionType): void {
-    if (type === question.type) return;
-    if (type === 'truefalse')
-      replacedFields.current = { options: question.options, correct: question.correct };
-    const restoredFields = question.type === 'truefalse' ? replacedFields.current : {};
-    onChange(changeQuestionType({ ...question, ...restoredFields }, type));
+  function findError(field: ValidationError['field'], optionIndex?: number): string | null {
+    return (
+      errors.find((error) => error.field === field && error.optionIndex === optionIndex)?.message ?? null
+    );
   }
 
   return (
@@ -52,7 +44,7 @@ export function QuestionForm({ question, onChange }: QuestionFormProps): ReactEl
             key={type}
             label={label}
             isSelected={type === question.type}
-            onPress={() => selectType(type)}
+            onPress={() => onChange(changeQuestionType(question, type))}
           />
         ))}
       </View>
@@ -68,7 +60,13 @@ export function QuestionForm({ question, onChange }: QuestionFormProps): ReactEl
           Options · tap a letter to mark it correct
         </AppText>
         {question.options.map((_, optionIndex) => (
-          <OptionField key={optionIndex} question={question} optionIndex={optionIndex} onChange={onChange} />
+          <OptionField
+            key={optionIndex}
+            question={question}
+            optionIndex={optionIndex}
+            error={findError('options', optionIndex)}
+            onChange={onChange}
+          />
         ))}
         <ErrorText message={findError('options')} />
         <ErrorText message={findError('correct')} />

@@ -1,3 +1,4 @@
+import { SUPPORTED_EXTENSION } from '@/constants/files';
 import { MAX_BANK_NAME_LENGTH } from '@/constants/limits';
 import { truncateText } from '@/utils/truncateText';
 
@@ -12,7 +13,7 @@ export function validateBankName(name: string): string | null {
 
 /** Returns fileName without its extension, as a valid bank name. */
 export function deriveBankName(fileName: string | null): string {
-  const baseName = (fileName ?? '').replace(/\.(docx?|tiku)$/i, '').trim();
+  const baseName = (fileName ?? '').replace(SUPPORTED_EXTENSION, '').trim();
   return truncateText(baseName, MAX_BANK_NAME_LENGTH) || FALLBACK_BANK_NAME;
 }
 

@@ -1,6 +1,5 @@
 import type { ExcludedItem, QuestionDraft, ReviewReason } from '@/types/import';
-import type { QuestionContent } from '@/types/question';
-import { areArraysEqual } from '@/utils/areArraysEqual';
+import type { EditableQuestion, QuestionContent } from '@/types/question';
 import { hasMissingImage, pickQuestionContent } from '@/utils/questionContent';
 import { validateQuestion } from '@/utils/validateQuestion';
 
@@ -9,7 +8,7 @@ export type CardStatus = 'unanswered' | 'invalid' | 'unconfirmed' | 'missingImag
 
 /** One question in the import preview. */
 export interface PreviewCard {
-  content: QuestionContent;
+  content: EditableQuestion;
   /** The importer's reasons, less those that the user has confirmed. */
   reviewReasons: ReviewReason[];
   status: CardStatus;
@@ -50,13 +49,8 @@ export function createCardFromExcludedItem({ stem, modelAnswer }: ExcludedItem):
   );
 }
 
-/** Choosing another answer settles a conflict between the document's answers. */
-export function editCard(card: PreviewCard, content: QuestionContent): PreviewCard {
-  const isAnswerChanged = !areArraysEqual(card.content.correct, content.correct);
-  const reviewReasons = card.reviewReasons.filter(
-    ({ code }) => !(isAnswerChanged && code === 'conflictingAnswers'),
-  );
-  return buildCard(content, reviewReasons, card.wasFlagged);
+export function editCard(card: PreviewCard, content: EditableQuestion): PreviewCard {
+  return buildCard(content, card.reviewReasons, card.wasFlagged);
 }
 
 export function confirmCard(card: PreviewCard): PreviewCard {

@@ -1,3 +1,4 @@
+import { SUPPORTED_EXTENSION } from '@/constants/files';
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import { detectFileFormat } from '@/services/import/detectFileFormat';
 import { ImportError } from '@/services/import/importError';
@@ -27,7 +28,7 @@ export interface TikuImport extends BankContent {
 
 /** True when the user takes the file for a .tiku, whatever its bytes are. */
 export function isTikuExpected({ file, pickedKind }: ImportRequest): boolean {
-  const extension = file.name?.toLowerCase().match(/\.(docx?|tiku)$/)?.[1];
+  const extension = file.name?.toLowerCase().match(SUPPORTED_EXTENSION)?.[1];
   return (extension ?? pickedKind) === 'tiku';
 }
 

@@ -1,6 +1,4 @@
-function sortAscending(indexes: number[]): number[] {
-  return indexes.sort((left, right) => left - right);
-}
+import { sortAscending } from '@/utils/sortAscending';
 
 /** Maps displayIndexes to ascending stored indexes, where optionOrder[displayIndex] is the stored index. */
 export function mapToOptionIndexes(displayIndexes: number[], optionOrder: number[]): number[] {

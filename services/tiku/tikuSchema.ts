@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_OPTION_COUNT } from '@/constants/limits';
 import { validateBankName } from '@/services/library/bankName';
+import { sortAscending } from '@/utils/sortAscending';
 import { validateQuestion } from '@/utils/validateQuestion';
 
 export const TIKU_VERSION = 1;
@@ -19,9 +20,7 @@ const questionSchema = z
     type: z.enum(['single', 'multiple', 'truefalse']),
     stem: textSchema,
     options: shortListSchema.pipe(z.array(textSchema)),
-    correct: shortListSchema
-      .pipe(z.array(z.int()))
-      .transform((indexes) => indexes.sort((left, right) => left - right)),
+    correct: shortListSchema.pipe(z.array(z.int())).transform(sortAscending),
     explanation: textSchema.nullable().default(null),
   })
   .refine((question) => validateQuestion(question).length === 0);

@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
 import { Socket } from 'node:net';
-import { join } from 'node:path';
 
 import { screen } from '@testing-library/react-native';
 
@@ -34,6 +32,7 @@ import {
   countRows,
   WRONG_OPTION,
 } from '../builders';
+import { readFixture } from '../documents/readFixture';
 import { createFakeDevice, createFakeFile } from '../fakeDevice';
 
 async function missSecondQuestion() {
@@ -59,8 +58,7 @@ it('1. imports a .docx with inline answers', async () => {
 
 it('2. reads a trailing answer key from a .doc', async () => {
   const device = await launchEmptyApp();
-  const bytes = new Uint8Array(readFileSync(join(__dirname, '../documents/fixtures/answer-key.doc')));
-  await openPreview(device, createFakeFile('answer-key.doc', bytes));
+  await openPreview(device, createFakeFile('answer-key.doc', readFixture('answer-key.doc')));
 
   expect(screen.getAllByText(/ choice$/)[0]).toHaveTextContent('Multiple choice');
   expect(listCheckedLabels().map((label) => label[0])).toEqual(['A', 'C', 'B', 'D']);

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { QuizleafApp } from '@/app/QuizleafApp';
@@ -26,7 +26,7 @@ function flushTabTransition() {
 }
 
 export async function launchApp(device) {
-  render(<QuizleafApp services={device.services} />);
+  await renderAsync(<QuizleafApp services={device.services} />);
   await flushUpdates();
   await flushTabTransition();
   return device;
@@ -46,7 +46,7 @@ export async function launchWithBank(questions, optionTexts) {
 
 /** Kills the app without any clean-up and starts it again on the same database. */
 export async function relaunchApp(device) {
-  await act(async () => screen.unmount());
+  await screen.unmountAsync();
   return launchApp(device);
 }
 
@@ -141,6 +141,7 @@ export function listCheckedLabels() {
   return screen.queryAllByRole('checkbox', { checked: true }).map(getLabel);
 }
 
-export function typeText(label, text) {
+export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
 }

@@ -168,8 +168,6 @@ const SECTIONS = {
   ],
 };
 
-export type SectionName = keyof typeof SECTIONS;
-
 export const FEATURE_CONTENT = {
   body: Object.entries(SECTIONS)
     .map(([name, blocks]) => paragraph(SECTION_PREFIX + name) + blocks.join(''))

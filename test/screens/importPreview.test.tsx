@@ -42,7 +42,7 @@ describe('editing', () => {
   it('saves an inline edit', async () => {
     const device = await launchWithQuestions([ANSWERED]);
     await pressButton('Edit question 1');
-    typeText('Question', 'Which planet is the heaviest?');
+    await typeText('Question', 'Which planet is the heaviest?');
     expect(await saveAndListQuestions(device)).toMatchObject([{ stem: 'Which planet is the heaviest?' }]);
   });
 
@@ -54,23 +54,33 @@ describe('editing', () => {
     expect(await saveAndListQuestions(device)).toMatchObject([{ type: 'multiple', correct: [1, 3] }]);
   });
 
+  it('restores the options of a card that was closed as True/false', async () => {
+    const device = await launchWithQuestions([ANSWERED]);
+    await pressButton('Edit question 1');
+    await pressChip('True/false');
+    await pressButton('Done');
+    await pressButton('Edit question 1');
+    await pressChip('Single');
+    expect(await saveAndListQuestions(device)).toMatchObject([ANSWERED]);
+  });
+
   it('blocks Save while an edit is invalid', async () => {
     await launchWithQuestions([ANSWERED]);
     await pressButton('Edit question 1');
-    typeText('Option A', '');
+    await typeText('Option A', '');
     expect(getSaveButton()).toBeDisabled();
   });
 
   it('saves under the edited bank name', async () => {
     await launchWithQuestions([ANSWERED]);
-    typeText('Bank name', 'Astronomy');
+    await typeText('Bank name', 'Astronomy');
     await pressElement(getSaveButton());
     expect(screen.getByRole('heading', { name: 'Astronomy' })).toBeOnTheScreen();
   });
 
   it('blocks Save while the bank name is blank', async () => {
     await launchWithQuestions([ANSWERED]);
-    typeText('Bank name', ' ');
+    await typeText('Bank name', ' ');
     expect(getSaveButton()).toBeDisabled();
   });
 
@@ -135,6 +145,12 @@ describe('review', () => {
     expect(screen.getByText(/gives B on the answer line but C in the answer key/)).toBeOnTheScreen();
   });
 
+  it('still asks for confirmation after a tap on a conflicting card', async () => {
+    await launchPreview(CONFLICT_LINES);
+    await pressElement(screen.getAllByLabelText('C. Venus')[0]);
+    expect(screen.getByText('2 need a check · Show them')).toBeOnTheScreen();
+  });
+
   it('confirms one conflict at a time', async () => {
     await launchPreview(CONFLICT_LINES);
     await pressElement(screen.getAllByRole('button', { name: 'Confirm' })[0]);
@@ -160,8 +176,8 @@ describe('review', () => {
     const device = await launchPreview([...buildDocumentLines([ANSWERED]), ...essayLines]);
     await pressChip('Left out 1');
     await pressButton('Add as a question');
-    typeText('Option A', 'Rust');
-    typeText('Option B', 'Heat');
+    await typeText('Option A', 'Rust');
+    await typeText('Option B', 'Heat');
     await pressElement(screen.getByLabelText('Option A is correct'));
     expect((await saveAndListQuestions(device))[1]).toMatchObject({
       stem: 'Why is Mars red?',

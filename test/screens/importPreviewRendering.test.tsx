@@ -13,7 +13,7 @@ it('re-renders only the edited card of 2,000 while typing', async () => {
   await pressButton('Edit question 2');
   IconButton.mockClear();
 
-  typeText('Question', 'Stem 2, reworded?');
+  await typeText('Question', 'Stem 2, reworded?');
 
   const renderedLabels = IconButton.mock.calls.map(([{ label }]) => label);
   expect(renderedLabels.filter((label) => !label.startsWith('Remove option'))).toEqual([

@@ -53,7 +53,7 @@ it('exports from the swipe action', async () => {
 it('renames a bank', async () => {
   await launchWithBank(buildQuestions(1));
   await chooseMenuAction('Rename');
-  typeText('Bank name', 'Moons');
+  await typeText('Bank name', 'Moons');
   await pressOverlayButton('Save');
   expect(screen.getByText('Moons')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ it('keeps the typed name when a rename fails', async () => {
   const device = await launchWithBank(buildQuestions(1));
   await injectWriteFailure(device.connection, 'UPDATE ON banks');
   await chooseMenuAction('Rename');
-  typeText('Bank name', 'Moons');
+  await typeText('Bank name', 'Moons');
   await pressButton('Save');
   expect(screen.getByText(/^Not enough storage/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Bank name')).toHaveDisplayValue('Moons');

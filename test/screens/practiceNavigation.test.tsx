@@ -63,6 +63,13 @@ describe('moving', () => {
     expect(screen.getByText('Correct')).toBeOnTheScreen();
   });
 
+  it('is possible on a full disk', async () => {
+    const device = await launchPractice(buildQuestions(2));
+    await injectWriteFailure(device.connection, 'UPDATE ON sessions');
+    await pressButton('Next');
+    expect(screen.getByText('Stem 2?')).toBeOnTheScreen();
+  });
+
   it('shows each outcome in the grid', async () => {
     await launchPractice(buildQuestions(3));
     await answerQuestions([CORRECT_OPTION, WRONG_OPTION]);
@@ -97,6 +104,8 @@ describe('summary after finishing early', () => {
     await launchPractice(buildQuestions(5));
     await answerQuestions([CORRECT_OPTION, WRONG_OPTION]);
     await pressButton('All questions');
+    await pressOverlayButton('Finish session');
+    await screen.findByText('3 questions unanswered');
     await pressOverlayButton('Finish session');
   });
 

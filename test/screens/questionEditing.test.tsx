@@ -30,14 +30,13 @@ async function openEditor(questions = buildQuestions(2), optionTexts) {
 describe('browser', () => {
   it('filters by stem', async () => {
     await openBrowser(buildQuestions(3));
-    typeText('Search questions', 'STEM 2');
-    await flushUpdates();
+    await typeText('Search questions', 'STEM 2');
     expect(screen.getByText(/^Stem/)).toHaveTextContent('Stem 2?');
   });
 
   it('says when nothing matches', async () => {
     await openBrowser(buildQuestions(1));
-    typeText('Search questions', 'comet');
+    await typeText('Search questions', 'comet');
     expect(await screen.findByText('No matching questions')).toBeOnTheScreen();
   });
 
@@ -51,7 +50,7 @@ describe('browser', () => {
 
   it('shows a saved edit', async () => {
     await openEditor();
-    typeText('Question', 'Reworded?');
+    await typeText('Question', 'Reworded?');
     await pressButton('Save');
     expect(screen.getByText('Reworded?')).toBeOnTheScreen();
   });
@@ -60,7 +59,7 @@ describe('browser', () => {
 describe('editor', () => {
   it('blocks Save and explains an invalid field', async () => {
     await openEditor();
-    typeText('Question', '');
+    await typeText('Question', '');
     expect(screen.getByText('Enter the question.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
@@ -86,7 +85,7 @@ describe('editor', () => {
 
   it('asks before discarding changes', async () => {
     await openEditor();
-    typeText('Explanation', 'Unsaved');
+    await typeText('Explanation', 'Unsaved');
     await pressAndroidBack();
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

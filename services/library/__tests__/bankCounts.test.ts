@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getBank } from '@/services/storage/bankRepository';
 import { listQuestions } from '@/services/storage/questionRepository';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import { deleteBank, saveBank } from '@/services/library/bankCommands';
