@@ -146,6 +146,58 @@ export const INSTRUCTION_WORDS: WordTable = {
   id: 'pilihlah, berilah',
 };
 
+/** The start of a passage or an instruction that several questions share. */
+export const PASSAGE_OPENERS: WordTable = {
+  en: `read the following, read the passage, read the text, study the following, passage, directions,
+    case study, answer the following, choose the best, choose the correct, select the best,
+    select the correct, mark the letter, state whether`,
+  zh: '阅读下, 阅读以下, 阅读材料, 阅读短文, 请阅读, 根据以下, 根据下列, 根据下面, 材料一, 材料1, 材料:, 案例:, 背景资料',
+  vi: 'đọc đoạn, đọc văn bản, đọc thông tin, cho đoạn',
+  id: 'bacalah, cermati, cermatilah',
+};
+
+/** The questions that it belongs to, without their numbers. */
+export const FOLLOWING_QUESTIONS: WordTable = {
+  en: `following questions, questions below, questions that follow, next question, next two questions,
+    next three questions, next four questions, next five questions`,
+  zh: '回答下列, 回答以下, 回答下面, 完成下列问题, 下面小题, 下列各题, 共用题干',
+  vi: 'các câu hỏi sau, các câu sau',
+  id: 'soal berikut, pertanyaan berikut',
+};
+
+/** The words with which a stem refers to it. */
+export const PASSAGE_REFERENCES: WordTable = {
+  en: 'passage, the text, the story, the author, the scenario',
+  zh: '根据材料, 材料中, 上述, 上文, 文中, 本文, 本案',
+  vi: 'đoạn văn, đoạn trích, văn bản',
+  id: 'teks, bacaan, paragraf',
+};
+
+/** Before a range of question numbers: `questions 3 to 5` */
+export const QUESTION_RANGE_WORDS: WordTable = {
+  en: 'question, questions, question nos., q., items',
+  zh: '问题',
+  vi: 'câu, câu hỏi, câu hỏi từ, câu từ',
+  id: 'soal, nomor, soal no.',
+};
+
+/** Between its numbers */
+export const RANGE_WORDS: WordTable = {
+  symbols: '-, –, —, ~, &, 、',
+  en: 'to, through',
+  zh: '至, 到',
+  vi: 'đến, đến câu',
+  id: 'sampai, s.d., s/d',
+};
+
+/** The start of an essay task, which cannot be true or false: `Describe Mars.` */
+export const TASK_VERBS: WordTable = {
+  en: 'describe, explain, define, discuss, briefly, write a, write an, draw a, prove that',
+  zh: '简述, 试述, 论述, 简答, 简要, 试论, 试举, 举例说明, 试分析, 试说明, 请简述, 请说明, 谈谈',
+  vi: 'trình bày, hãy nêu, hãy trình bày, hãy giải thích',
+  id: 'jelaskan, sebutkan, uraikan, tuliskan',
+};
+
 /** Followed by a number: `Unit II`, `Chương 3` */
 export const CHAPTER_WORDS: WordTable = {
   en: `chapter, unit, part, section, module, lesson, lecture, week, test, practice test, quiz, exam,
@@ -186,7 +238,7 @@ export const FREE_TEXT_HEADINGS: WordTable = {
     short answers, short-answer, long answer, essay, essays, matching, problems`,
   zh: `填空, 简答, 问答, 论述, 简述, 名词解释, 计算, 分析题, 案例分析, 案例题, 材料题, 应用题, 综合题,
     设计题, 编程题, 程序题, 操作题, 证明题, 作图题, 探究题, 思考题, 解答题, 辨析题, 实验题, 写作, 作文,
-    翻译, 簡答, 問答, 填充`,
+    翻译, 打字, 文字录入, 上机题, 簡答, 問答, 填充`,
   vi: 'tự luận, điền khuyết, điền vào chỗ trống, trả lời ngắn',
   id: 'esai, essai, uraian, isian, isian singkat',
 };

@@ -30,6 +30,7 @@ describe('items that are left out', () => {
       'Define:\na) mass\nb) weight',
       null,
     ],
+    ['a task outside an essay section', '2. Describe Mars.', 'Describe Mars.', null],
     ['numbered instructions', 'Instructions:\n1. Use a pencil.', 'Use a pencil.', null],
     ['a question without a number or options', 'Why is the sky blue?', 'Why is the sky blue?', null],
   ])('lists %s', async (_name, markup, stem, modelAnswer) => {

@@ -4,17 +4,17 @@ const EMPHASIS = /<(bold|underline|highlight|color)>(.*?)<\/\1>/s;
 
 function createParagraph(markup, cell) {
   const emphasisRanges = [];
-  let text = markup.replaceAll('⏎', '\n');
+  let text = markup.replaceAll('⏎', '\n').replace('⇥', ' ');
   for (let match = EMPHASIS.exec(text); match; match = EMPHASIS.exec(text)) {
     emphasisRanges.push({ kind: match[1], start: match.index, end: match.index + match[2].length });
     text = text.slice(0, match.index) + match[2] + text.slice(match.index + match[0].length);
   }
-  return { text, labelLength: 0, emphasisRanges, cell };
+  return { text, labelLength: markup.indexOf('⇥') + 1, emphasisRanges, cell };
 }
 
 /**
- * Each line of markup is a paragraph. `⏎` is a soft line break, `<bold>…</bold>` is emphasis, and
- * `|a|b|` is a table row.
+ * Each line of markup is a paragraph. `⏎` is a soft line break, `<bold>…</bold>` is emphasis,
+ * `⇥` ends an automatic label, and `|a|b|` is a table row.
  */
 export function createParagraphs(markup) {
   let tableIndex = 0;

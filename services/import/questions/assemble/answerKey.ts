@@ -7,6 +7,7 @@ import { endsWithSlot } from '../text/sentences';
 import { type Chapters, enterChapter } from './block';
 import { isAnswerSequence } from './keyStart';
 import { hasOwnAnswer, hasOwnOptions } from './lookahead';
+import { isIntroduction } from './passages';
 
 /** The part of a key in which no number repeats. */
 export interface KeyGroup {
@@ -122,7 +123,15 @@ function continueEntry(entry: KeyEntry, line: ClassifiedLine): void {
   else entry.explanationLines.push(line.text);
 }
 
-/** Adds the line at index to the key. Returns false when the line starts a question, which ends the key. */
+/** True when the plain text at index may start a question or the passage above one. */
+function mayEndKey({ entry, isAfterNewHeading }: KeyReader, lines: ClassifiedLine[], index: number): boolean {
+  const { folded, numbers } = lines[index];
+  if (isAfterNewHeading || (!entry && numbers.length > 0) || isIntroduction(folded)) return true;
+  const isInExplanation = Boolean(entry?.explanationLines.length) && !folded.endsWith('?');
+  return !isInExplanation && (hasOwnOptions(lines, index) || endsWithSlot(folded));
+}
+
+/** Adds the line at index to the key. Returns false when the line may start a question, which ends the key. */
 export function readKeyLine(reader: KeyReader, lines: ClassifiedLine[], index: number): boolean {
   const line = lines[index];
   const entries =
@@ -135,14 +144,15 @@ export function readKeyLine(reader: KeyReader, lines: ClassifiedLine[], index: n
     return true;
   }
   const isExpectedNumber = line.numbers[0]?.value === (reader.entry?.number ?? 0) + 1;
-  if (!reader.entry && isAnswerSequence(line)) {
+  // A digit on its own line above plain text is a question number, not an answer.
+  const isAboveText =
+    line.numbers.length > 0 && lines[index + 1]?.kind === 'text' && !isAnswerSequence(lines[index + 1]);
+  if (!reader.entry && !isAboveText && isAnswerSequence(line)) {
     selectGroup(reader, () => isAnswerSequence(lines[index - 1])).sequenceLines.push(line.folded);
     return true;
   }
   if (line.kind === 'numbered' || isExpectedNumber) return readNumberedLine(reader, lines, index);
-  const isInExplanation = Boolean(reader.entry?.explanationLines.length) && !line.folded.endsWith('?');
-  if (line.kind === 'text' && !isInExplanation && (hasOwnOptions(lines, index) || endsWithSlot(line.folded)))
-    return false;
+  if (line.kind === 'text' && mayEndKey(reader, lines, index)) return false;
   if (reader.entry) continueEntry(reader.entry, line);
   return true;
 }

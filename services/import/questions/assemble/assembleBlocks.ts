@@ -26,6 +26,7 @@ import {
 import { isFirstKeyEntry, isKeyHeadingAt } from './keyStart';
 import { getNextStructure } from './lookahead';
 import { findStartNumber } from './numberedStart';
+import { readPassage, startsPassage } from './passages';
 import { isSectionHeading, isSectionTitle } from './sectionStart';
 import { startsUnnumberedItem } from './unnumberedStart';
 
@@ -39,6 +40,8 @@ interface Assembly extends Outline {
   section: Section;
   /** The open block. It is null below a heading and inside a key. */
   block: Block | null;
+  /** The text since the last block that belongs to no item. */
+  unassignedLines: ClassifiedLine[];
   keyReader: KeyReader | null;
   lastNumber: QuestionNumber | null;
   /** The numbers and headings since the last key. */
@@ -49,6 +52,7 @@ interface Assembly extends Outline {
 
 function startBlock(state: Assembly, line: ClassifiedLine, number: QuestionNumber | null): void {
   state.block = createBlock(line, number, state.section);
+  if (state.unassignedLines.length > 0) state.block.passage = readPassage(state.unassignedLines.splice(0));
   state.blocks.push(state.block);
   state.keyReader = null;
   if (state.section.kind !== 'freeText') state.questionCount += 1;
@@ -102,7 +106,8 @@ function addOption(state: Assembly, line: ClassifiedLine): void {
   }
   // Options may follow an answer on the stem's line, or the comment on the previous option.
   const isNextOption = line.labels[0].letterIndex === (block.lastLabel?.letterIndex ?? -1) + 1;
-  if (isNextOption && !block.answerTexts.includes('')) appendBodyLine(block, line);
+  const isComment = block.part === 'explanation' && block.lastLabel !== null && block.answerTexts.length > 0;
+  if (isNextOption && !isComment && !block.answerTexts.includes('')) appendBodyLine(block, line);
   else appendText(block, line);
 }
 
@@ -113,9 +118,11 @@ function addText(state: Assembly, index: number): void {
   const isPlain = line.kind !== 'numbered';
   if (number || (isPlain && startsUnnumberedItem(lines, index, block, state.section))) {
     startBlock(state, line, number);
-  } else if (block && isPlain && isSectionTitle(lines, index, block)) {
+  } else if (!block || state.unassignedLines.length > 0 || (isPlain && startsPassage(lines, index, block))) {
+    state.unassignedLines.push(line);
+  } else if (isPlain && isSectionTitle(lines, index, block)) {
     startSection(state, null);
-  } else if (block) {
+  } else {
     appendText(block, line);
     block.nestedNumber =
       line.numbers.find(({ style }) => style !== 'bare' && style !== 'outline') ?? block.nestedNumber;
@@ -150,6 +157,7 @@ export async function assembleBlocks(lines: ClassifiedLine[], checkpoint: Checkp
     keys: [],
     section: { kind: null, chapters: {} },
     block: null,
+    unassignedLines: [],
     keyReader: null,
     lastNumber: null,
     pendingCounts: new Map(),

@@ -6,7 +6,7 @@ import type { OptionLabel } from '../classify/optionLabels';
 import { matchQuestionNumbers, type QuestionNumber } from '../classify/questionNumbers';
 import { parseAnswerValue } from '../text/answerValue';
 import { foldText } from '../text/foldText';
-import { cleanStem, isScore } from './cleanStem';
+import { cleanStem, isScore, removeFinalScore } from './cleanStem';
 
 /** The signature of the enclosing chapter at each level: `{ paper: 'paper2', part: 'partb' }` */
 export type Chapters = Readonly<Record<string, string>>;
@@ -21,6 +21,8 @@ export interface Section {
 export interface Block {
   number: QuestionNumber | null;
   section: Section;
+  /** The text above the item that it may share with the items after it. */
+  passage: string | null;
   /** The stem and the options. */
   bodyLines: ClassifiedLine[];
   /** The value of each answer label. */
@@ -33,6 +35,11 @@ export interface Block {
   /** The last number of a list inside the current part. */
   nestedNumber: QuestionNumber | null;
 }
+
+/** A shorter value of a label, such as `1.` or `(1)`, is an answer and not the start of a list. */
+const MIN_LIST_ELEMENT_LENGTH = 5;
+/** Only this much of the value is searched for a list number. */
+const LIST_NUMBER_LENGTH = 8;
 
 export function enterChapter(chapters: Chapters, heading: Heading | null): Chapters {
   return heading?.chapterLevel ? { ...chapters, [heading.chapterLevel]: heading.signature } : chapters;
@@ -59,6 +66,7 @@ export function createBlock(line: ClassifiedLine, number: QuestionNumber | null,
   const block: Block = {
     number,
     section,
+    passage: null,
     bodyLines: [],
     answerTexts: [],
     explanationLines: [],
@@ -80,8 +88,8 @@ export function appendField(block: Block, line: ClassifiedLine): void {
   }
   enterPart(block, line.kind === 'answer' ? 'answer' : 'explanation');
   (line.kind === 'answer' ? block.answerTexts : block.explanationLines).push(line.fieldValue);
-  if (line.fieldValue.length > 4) {
-    const number = matchQuestionNumbers(foldText(line.fieldValue.slice(0, 8)))[0];
+  if (line.fieldValue.length >= MIN_LIST_ELEMENT_LENGTH) {
+    const number = matchQuestionNumbers(foldText(line.fieldValue.slice(0, LIST_NUMBER_LENGTH)))[0];
     if (number?.value === 1) block.nestedNumber = number;
   }
 }
@@ -108,8 +116,9 @@ export function appendText(block: Block, line: ClassifiedLine): void {
   }
 }
 
-export function getLastBodyLine(block: Block): ClassifiedLine {
-  return block.bodyLines[block.bodyLines.length - 1];
+/** Returns the folded text of the last line of the stem or the options, without a score. */
+export function getLastBodyText(block: Block): string {
+  return removeFinalScore(block.bodyLines[block.bodyLines.length - 1].folded);
 }
 
 /** True while the block holds only its number, with or without a type tag and a score. */

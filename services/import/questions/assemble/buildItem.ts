@@ -1,5 +1,6 @@
 import { IMAGE_PLACEHOLDER } from '@/constants/question';
 
+import type { ClassifiedLine } from '../classify/classifiedLine';
 import type { SectionKind } from '../classify/headings';
 import { findOptionLabels } from '../classify/optionLabels';
 import type { Line } from '../lines/line';
@@ -16,6 +17,7 @@ import { cleanStem, removeFinalScore, removeTruthChoices } from './cleanStem';
 export interface Item {
   number: number | null;
   section: Section;
+  passage: Block['passage'];
   /** The type that the item's tag or its section's heading names. */
   kind: SectionKind | null;
   /** The stem and the options as typed, for "Left out". */
@@ -32,7 +34,7 @@ export interface Item {
   answerTexts: string[];
   explanationLines: string[];
   /** The lines below the last option that do not continue it. */
-  trailingTexts: string[];
+  trailingLines: ClassifiedLine[];
 }
 
 /** Everything in `( B )` or `__B__` except the answer */
@@ -70,18 +72,25 @@ function moveTailToStem(item: Item): void {
     item.stem += ` ${lastOption.text.slice(-slot.length)}`;
     lastOption.text = lastOption.text.slice(0, -slot.length).trimEnd();
   }
-  if (item.trailingTexts[0] === IMAGE_PLACEHOLDER) item.stem += `\n${item.trailingTexts.shift()}`;
+  if (item.trailingLines[0]?.text.trim() === IMAGE_PLACEHOLDER) {
+    item.stem += `\n${IMAGE_PLACEHOLDER}`;
+    item.trailingLines.shift();
+  }
 }
 
 /** An item with fewer options than the one before may hide one in its last option or in the line below. */
-function mayHideOption({ options, trailingTexts }: Item, previousItem: Item | undefined): boolean {
-  if (options.length + 1 !== previousItem?.options.length) return false;
+function mayHideOption({ options, trailingLines }: Item, previousItem: Item | undefined): boolean {
+  const missingCount = (previousItem?.options.length ?? 0) - options.length;
+  if (missingCount < 1) return false;
   const lastText = foldText(options[options.length - 1].text);
-  const hasNextLetter = findOptionLabels(lastText).some(
-    (label) => label.letterIndex === options.length && label.end < lastText.length,
+  const hasLaterLetter = findOptionLabels(lastText).some(
+    ({ letterIndex, isPunctuated, end }) =>
+      end < lastText.length &&
+      (missingCount === 1 ? letterIndex === options.length : letterIndex >= options.length && isPunctuated),
   );
+  if (hasLaterLetter || missingCount > 1) return hasLaterLetter;
   const isOnlyMultiLine = options.findIndex(({ text }) => text.includes('\n')) === options.length - 1;
-  return hasNextLetter || isOnlyMultiLine || trailingTexts.some((text) => !parseAnswerValue(foldText(text)));
+  return isOnlyMultiLine || trailingLines.some(({ folded }) => !parseAnswerValue(folded.trim()));
 }
 
 export function buildItem(block: Block, previousItem: Item | undefined): Item {
@@ -91,6 +100,7 @@ export function buildItem(block: Block, previousItem: Item | undefined): Item {
   const item: Item = {
     number: block.number?.value ?? null,
     section: block.section,
+    passage: block.passage,
     kind,
     fullText: layout ? readStem(block, null) : stem,
     stem: layout ? stem : removeTruthChoices(stem),
@@ -101,13 +111,13 @@ export function buildItem(block: Block, previousItem: Item | undefined): Item {
     hasIrregularOptions: layout?.isIrregular ?? false,
     answerTexts: block.answerTexts.filter((text) => text !== ''),
     explanationLines: block.explanationLines,
-    trailingTexts: [],
+    trailingLines: [],
   };
   if (!layout) return item;
 
   const { options, trailingLines } = splitOptions(block.bodyLines, layout.starts);
   item.options = options;
-  item.trailingTexts = trailingLines.map((line) => line.text.trim());
+  item.trailingLines = trailingLines;
   moveTailToStem(item);
   item.hasIrregularOptions ||= mayHideOption(item, previousItem);
   return item;

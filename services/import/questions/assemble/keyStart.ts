@@ -61,7 +61,6 @@ export function isKeyHeadingAt(lines: ClassifiedLine[], index: number, block: Bl
 /** True when the line at index is the first entry of a key that has no heading. */
 export function isFirstKeyEntry(lines: ClassifiedLine[], index: number, block: Block | null): boolean {
   const line = lines[index];
-  if (line.kind === 'key') return true;
   const number = line.numbers[0];
   if (!number) return line.keyEntries.length > 1;
   const expectedValue = (block?.number?.value ?? -1) + 1;

@@ -3,6 +3,8 @@ import type { QuestionNumber } from '../classify/questionNumbers';
 
 /** The number of structure lines that a search passes before it gives up. It keeps assembly linear. */
 const MAX_LOOKAHEAD = 40;
+/** A statement, its answer, its explanation and its metadata fit in fewer lines. */
+const MAX_SUCCESSOR_DISTANCE = 6;
 
 /** Consecutive numbers of one style with only plain text between them. */
 export interface NumberRun {
@@ -68,4 +70,22 @@ export function measureNumberRun(lines: ClassifiedLine[], index: number, first: 
     run.lastIndex = nextIndex;
   }
   return run;
+}
+
+/** True when the line at index is followed by statements numbered in another style, and then by options. */
+export function hasOptionsAfterStatements(lines: ClassifiedLine[], index: number): boolean {
+  const firstIndex = lines[index].nextStructureIndex;
+  const first = lines[firstIndex]?.numbers[0];
+  if (first?.value !== 1 || first.style === lines[index].numbers[0]?.style) return false;
+  const run = measureNumberRun(lines, firstIndex, first);
+  return run.length > 1 && hasOwnOptions(lines, run.lastIndex);
+}
+
+/** True when one of the next few lines starts with the number after the given one, in the same style. */
+export function hasSuccessor(lines: ClassifiedLine[], index: number, number: QuestionNumber): boolean {
+  return lines
+    .slice(index + 1, index + 1 + MAX_SUCCESSOR_DISTANCE)
+    .some((line) =>
+      line.numbers.some(({ style, value }) => style === number.style && value === number.value + 1),
+    );
 }

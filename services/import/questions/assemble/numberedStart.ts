@@ -4,8 +4,16 @@ import type { ClassifiedLine } from '../classify/classifiedLine';
 import { matchTypeTag } from '../classify/headings';
 import type { QuestionNumber } from '../classify/questionNumbers';
 import { endsSentence, endsWithSlot, endsWithTruthMark, isQuestionLike } from '../text/sentences';
-import { type Block, getLastBodyLine, isStemEmpty } from './block';
-import { findNextNumber, hasOwnAnswer, hasOwnOptions, measureNumberRun } from './lookahead';
+import { type Block, getLastBodyText, isStemEmpty } from './block';
+import { removeFinalScore } from './cleanStem';
+import {
+  findNextNumber,
+  hasOptionsAfterStatements,
+  hasOwnAnswer,
+  hasOwnOptions,
+  hasSuccessor,
+  measureNumberRun,
+} from './lookahead';
 
 /** One reading of the number that starts lines[index]. */
 interface Reading {
@@ -14,7 +22,7 @@ interface Reading {
   number: QuestionNumber;
 }
 
-/** The largest step between two tentative numbers of one list. */
+/** The largest step between two numbers of one list. */
 const MAX_NUMBER_GAP = 5;
 
 function isQuestion(lines: ClassifiedLine[], index: number): boolean {
@@ -25,25 +33,44 @@ function continuesList(number: QuestionNumber, previous: QuestionNumber | null):
   return number.style === previous?.style && number.value === previous.value + 1;
 }
 
+/** True for `7.` or `9.` after `7.` */
+function isRepeatOrSkip(number: QuestionNumber, previous: QuestionNumber | null): boolean {
+  if (number.style !== previous?.style) return false;
+  return number.value >= previous.value && number.value <= previous.value + MAX_NUMBER_GAP;
+}
+
+/** True for a number on its own line above a sentence. */
+function isAboveStem({ lines, index, number }: Reading): boolean {
+  const next = lines[index + 1];
+  if (number.end < lines[index].folded.length || next?.kind !== 'text') return false;
+  const text = removeFinalScore(next.folded);
+  return endsSentence(text) || isQuestionLike(text);
+}
+
 /** Settles `4天空是` and `2.2020年`, whose digits could be text. */
-function isTentativeStart(
-  { lines, index, number }: Reading,
-  block: Block | null,
-  previous: QuestionNumber | null,
-): boolean {
+function isTentativeStart(reading: Reading, block: Block | null, previous: QuestionNumber | null): boolean {
+  const { lines, index, number } = reading;
   const step = number.value - (previous?.value ?? 0);
   const isSameStyle = number.style === previous?.style;
-  if (block?.part === 'stem') {
+  // Below a list in another style, which may be the options, the stem is complete.
+  const isBelowList = isSameStyle && (block?.nestedNumber ?? number).style !== number.style;
+  if (block?.part === 'stem' && !isBelowList) {
     if (step !== 1 || isStemEmpty(block)) return false;
-    const lastText = getLastBodyLine(block).folded;
+    const lastText = getLastBodyText(block);
     if (endsWithSlot(lastText)) return isSameStyle || !hasOwnOptions(lines, index);
     return isSameStyle && (endsSentence(lastText) || Boolean(previous?.isTentative));
   }
   if (step === 1 && (isSameStyle || matchTypeTag(lines[index + 1]?.folded ?? ''))) return true;
-  const isPlausible =
-    step === 1 || number.value === 1 || (isSameStyle && step >= 0 && step <= MAX_NUMBER_GAP);
-  const startsSection = !block && Boolean(lines[index + 1]?.numbers.length);
-  return isPlausible && (isQuestion(lines, index) || startsSection);
+  const isPlausible = step === 1 || number.value === 1 || isRepeatOrSkip(number, previous);
+  const startsSection =
+    !block && (Boolean(lines[index + 1]?.numbers.length) || hasSuccessor(lines, index, number));
+  return (
+    isPlausible &&
+    (isQuestion(lines, index) ||
+      hasOptionsAfterStatements(lines, index) ||
+      isAboveStem(reading) ||
+      startsSection)
+  );
 }
 
 /** Settles `3.` below `2.`, when both the question and the list inside it have reached 2. */
@@ -61,7 +88,7 @@ function continuesNestedList({ lines, index, number }: Reading, block: Block): b
 /** Settles a number that is not the expected one: a restart or a gap, or a list inside the item. */
 function startsNestedList({ lines, index, number }: Reading, block: Block): boolean {
   const { folded } = lines[index];
-  const lastText = getLastBodyLine(block).folded;
+  const lastText = getLastBodyText(block);
   const isSameStyle = number.style === block.number?.style;
   const isInStem = block.part === 'stem' && !endsWithTruthMark(lastText);
   if (isInStem && (block.number?.style === 'word' || isStemEmpty(block))) return true;
@@ -74,10 +101,13 @@ function startsNestedList({ lines, index, number }: Reading, block: Block): bool
     return isInStem && isClauseNumber && following?.style !== number.style;
   }
   if (endsWithTruthMark(folded) || (isSameStyle && endsWithSlot(folded))) return false;
+  if (isSameStyle && !isInStem && hasOptionsAfterStatements(lines, index)) return false;
 
   // A change of style marks an inner level.
   if (!isSameStyle && block.part !== 'options' && (block.number || isInStem)) return true;
-  if (run.length === 1) return block.part === 'explanation';
+  if (run.length === 1) {
+    return block.part === 'explanation' && (number.value === 1 || !isRepeatOrSkip(number, block.number));
+  }
 
   // In the same style, the list is nested when the questions resume after it or at its last line.
   const expectedValue = (block.number?.value ?? 0) + 1;
@@ -123,5 +153,9 @@ export function findStartNumber(
   block: Block | null,
   previous: QuestionNumber | null,
 ): QuestionNumber | null {
-  return lines[index].numbers.find((number) => startsItem({ lines, index, number }, block, previous)) ?? null;
+  const numbers = lines[index].numbers.filter((number) =>
+    startsItem({ lines, index, number }, block, previous),
+  );
+  // Below `6.`, the line `7.7 is prime` is not the outline number 7.7.
+  return numbers.find((number) => continuesList(number, previous)) ?? numbers[0] ?? null;
 }

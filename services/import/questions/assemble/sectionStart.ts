@@ -3,7 +3,7 @@ import { IMAGE_PLACEHOLDER } from '@/constants/question';
 import type { ClassifiedLine } from '../classify/classifiedLine';
 import { parseAnswerValue } from '../text/answerValue';
 import { endsSentence, endsWithSlot, isTitleLike, isWrapped } from '../text/sentences';
-import { type Block, getLastBodyLine, isStemEmpty } from './block';
+import { type Block, getLastBodyText, isStemEmpty } from './block';
 import { findStructure, getNextStructure, hasOwnAnswer } from './lookahead';
 import { findStartNumber } from './numberedStart';
 
@@ -28,7 +28,7 @@ export function isSectionHeading(lines: ClassifiedLine[], index: number, block: 
   if (!block) return true;
   if (isStemEmpty(block)) return false;
 
-  const isInStem = block.part === 'stem' && !endsWithSlot(getLastBodyLine(block).folded);
+  const isInStem = block.part === 'stem' && !endsWithSlot(getLastBodyText(block));
   if (isInStem || (block.part === 'stem' && line.heading?.isTentative)) {
     const next = findStructure(lines, index, ({ kind }) => kind !== 'heading');
     if (next?.kind === 'option' || (next?.kind === 'answer' && !next.isKeyHeading)) return false;

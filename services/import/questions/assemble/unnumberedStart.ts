@@ -1,15 +1,17 @@
 import type { ClassifiedLine } from '../classify/classifiedLine';
 import { haveSameStyle } from '../classify/optionLabels';
 import { parseAnswerValue } from '../text/answerValue';
+import { isLowerCase } from '../text/characters';
 import {
   endsSentence,
   endsWithSlot,
   endsWithTruthMark,
+  isClearQuestion,
   isQuestionLike,
   isTitleLike,
   isWrapped,
 } from '../text/sentences';
-import { type Block, getLastBodyLine, type Section } from './block';
+import { type Block, getLastBodyText, type Section } from './block';
 import { startsWithStemLabel } from './cleanStem';
 import {
   findNextNumber,
@@ -34,9 +36,11 @@ function areOptionsOfBlock(lines: ClassifiedLine[], index: number, block: Block)
       Boolean(openingLabel && block.lastLabel && !haveSameStyle(openingLabel, block.lastLabel))
     );
   }
-  if (block.part !== 'explanation' || isQuestionLike(lines[index].folded.replace(/:$/, ''))) return false;
+  if ((block.part !== 'explanation' && block.part !== 'answer') || isClearQuestion(lines[index].folded))
+    return false;
   const next = findStructure(lines, index, ({ kind }) => kind !== 'option' && kind !== 'text');
-  return next ? next.numbers[0]?.value === block.number.value + 1 : block.answerTexts.length > 0;
+  if (next) return next.numbers[0]?.value === block.number.value + 1;
+  return block.part === 'explanation' && block.answerTexts.length > 0;
 }
 
 /** `Which hold?` above `1) …`, `2) …` and the options */
@@ -63,7 +67,7 @@ function isFirstStemLine(lines: ClassifiedLine[], index: number, block: Block | 
   if (next.kind === 'text') laterLines.push(next);
   if (laterLines.length === 0 || isQuestionLike(line.folded)) return true;
   if (laterLines.some((later) => later.breakBefore === 'blank' || later.numbers.length > 0)) return false;
-  if (!block) return !isTitleLike(line.folded);
+  if (!block) return !isTitleLike(line.folded) || isLowerCase(laterLines[0].folded[0]);
   if (line.breakBefore === 'blank') return true;
   if (line.breakBefore === 'paragraph' && laterLines.every((later) => later.breakBefore === 'soft'))
     return true;
@@ -93,7 +97,7 @@ export function startsUnnumberedItem(
 ): boolean {
   const { folded } = lines[index];
   if (block?.part === 'stem') {
-    const lastText = getLastBodyLine(block).folded;
+    const lastText = getLastBodyText(block);
     const isStatementComplete = block.number
       ? endsWithTruthMark(lastText) && endsWithSlot(folded)
       : endsWithTruthMark(lastText) || (endsWithSlot(lastText) && endsWithSlot(folded));

@@ -1,5 +1,4 @@
 import type { Line } from '../lines/line';
-
 import type { Heading } from './headings';
 import type { KeyEntry } from './keyEntries';
 import type { FieldKind } from './labelWords';
@@ -47,4 +46,9 @@ export function createClassifiedLine(line: Line, folded: string, kind: LineKind)
     keyEntries: NONE,
     nextStructureIndex: 0,
   };
+}
+
+/** True for `B.` on its own line, whose text is on the next line. */
+export function isLabelOnly(line: ClassifiedLine | undefined): boolean {
+  return line?.kind === 'option' && line.labels[0].end >= line.folded.length;
 }

@@ -2,6 +2,8 @@ import { isDigit } from '../text/characters';
 import { endsWithSlot } from '../text/sentences';
 
 const CONTEXT_LENGTH = 400;
+/** The shortest text that can precede an embedded question or a slot: `D.红 `, `1.冰热` */
+const MIN_TEXT_LENGTH = 4;
 /** The delimiter and the start of a stem after a number */
 const STEM_START = /^ ?[.、)] ?[^\d\s].{3}/;
 /** The last option of a list: `D. Mars ` */
@@ -17,13 +19,17 @@ const LEADING_FIRST_OPTION = /^\s*[(（]?[AＡ] ?[.．、)）]/;
  */
 export function findEmbeddedQuestion(folded: string, expectedNumber: number, nextText: string): number {
   const digits = String(expectedNumber);
-  for (let index = folded.indexOf(digits, 4); index !== -1; index = folded.indexOf(digits, index + 1)) {
+  for (
+    let index = folded.indexOf(digits, MIN_TEXT_LENGTH);
+    index !== -1;
+    index = folded.indexOf(digits, index + 1)
+  ) {
     const after = folded.slice(index + digits.length, index + CONTEXT_LENGTH);
     if (isDigit(folded[index - 1]) || !STEM_START.test(after)) continue;
     const start = folded[index - 1] === '(' ? index - 1 : index;
     if (start === index && after[0] === ')' && folded[index - 1] !== ' ') continue;
     const before = folded.slice(Math.max(0, start - CONTEXT_LENGTH), start).trim();
-    const isAfterStatement = endsWithSlot(before) && before.lastIndexOf('(') > 3;
+    const isAfterStatement = endsWithSlot(before) && before.lastIndexOf('(') >= MIN_TEXT_LENGTH;
     if (isAfterStatement || FINAL_ANSWER.test(before)) return start;
     if (LAST_OPTION.test(before) && (FIRST_OPTION.test(after) || LEADING_FIRST_OPTION.test(nextText)))
       return start;

@@ -1,5 +1,12 @@
 import { parseAnswerValue } from '../text/answerValue';
-import { hasGapBefore, isCasedLetter, isDigit, isOneOf, skipSpacesBackward } from '../text/characters';
+import {
+  hasGapBefore,
+  isCasedLetter,
+  isDigit,
+  isLowerCase,
+  isOneOf,
+  skipSpacesBackward,
+} from '../text/characters';
 import { createWordPattern } from '../text/words';
 import { ANSWER_LABELS, ANSWER_PREFIXES, EXPLANATION_LABELS } from '../vocabulary';
 import { type FieldLabel, readLabelBefore } from './labelWords';
@@ -13,12 +20,12 @@ const UNPUNCTUATED_ANSWER = new RegExp(
 );
 /** A label without a colon after a stem or an option: `D. Mars<tab>Ans. B`, `D.蓝 答案B` */
 const FINAL_ANSWER = new RegExp(
-  `(?<=\\t|  |[)?。] ?|[^ -~] )${createWordPattern(ANSWER_LABELS)}[.\\- ]{0,3}(?=\\(?[A-H]{1,8}\\)?$)`,
+  `(?<=\\t|  |[)?。] ?|[^ -~] )${createWordPattern(ANSWER_LABELS)}[.\\- ]{0,3}(?=\\(?(?:[A-H]{1,8}|[√×对错])\\)?$)`,
   'i',
 );
 const FINAL_ANSWER_LENGTH = 30;
 /** The last three characters of such a line, as a quick first test */
-const ENDS_WITH_LETTERS = /(?:[A-H]|[ .(][a-h])\)?$/;
+const ENDS_WITH_LETTERS = /(?:[A-H√×对错]|[ .(][a-h])\)?$/;
 /** The start of `B. Venus` or `(b) Venus` */
 export const LETTER_WITH_TEXT = /^\(?[A-Ha-h][.)、,。]/;
 /** `Explanation` on its own line, or `Sol. …` */
@@ -29,6 +36,8 @@ const DECORATION = /^[\s•●*#=>→⇒✅✔([-]*$/;
 const OPTION_LABEL = /^\s*\(?[A-Ha-h][.)、]?\s*$/;
 /** The options after `Choose the correct answer:` */
 const OPTION_RUN = /^\(?A[.)、].*B[.)、]/i;
+/** The only word after a number or a sentence: the `False` of `1. False ` */
+const LAST_WORD = /[.、。)] ?([^\s.、。)]+) ?$/;
 
 function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | null {
   // Most lines start with a number or an option label.
@@ -44,7 +53,7 @@ function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | 
   }
   const explanation = UNPUNCTUATED_EXPLANATION.exec(folded)?.[0];
   // In lower case, `solution.` is the wrapped end of a sentence.
-  return explanation && !/^\s*[a-z]/.test(explanation)
+  return explanation && !isLowerCase(explanation.trimStart()[0])
     ? { kind: 'explanation', start: 0, end: explanation.length }
     : null;
 }
@@ -56,6 +65,12 @@ function matchFinalAnswerLabel(folded: string): FieldLabel | null {
   return (
     match && { kind: 'answer', start: offset + match.index, end: offset + match.index + match[0].length }
   );
+}
+
+/** True for the label of `1. 对 解析:…` */
+function followsAnswer(folded: string, label: FieldLabel): boolean {
+  const word = LAST_WORD.exec(folded.slice(Math.max(0, label.start - FINAL_ANSWER_LENGTH), label.start))?.[1];
+  return word !== undefined && parseAnswerValue(word) !== null;
 }
 
 /** Tells a label from the same word in a sentence, such as `Give the reason: …`. */
@@ -81,8 +96,10 @@ function isField(
   const previousCharacter = folded.charAt(skipSpacesBackward(folded, label.start) - 1);
   if (label.kind === 'metadata') return isAfterGap;
   if (label.kind === 'explanation')
-    return !previous && (isAfterGap || isOneOf(previousCharacter, ')。ABCDEFGH√×'));
-  const isAfterSentence = isAfterGap || isOneOf(previousCharacter, '.。?)_');
+    return (
+      !previous && (isAfterGap || isOneOf(previousCharacter, ')。ABCDEFGH√×') || followsAnswer(folded, label))
+    );
+  const isAfterSentence = isAfterGap || isOneOf(previousCharacter, '.。?:)_');
   return !previous && isAfterSentence && value !== '' && !OPTION_RUN.test(value);
 }
 

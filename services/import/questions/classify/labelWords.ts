@@ -1,4 +1,4 @@
-import { isCasedLetter, isOneOf, skipSpacesBackward } from '../text/characters';
+import { isCasedLetter, isLowerCase, isOneOf, skipSpacesBackward } from '../text/characters';
 import { createWordMap, listWords } from '../text/words';
 import { ANSWER_LABELS, EXPLANATION_LABELS, METADATA_LABELS } from '../vocabulary';
 
@@ -23,10 +23,6 @@ const METADATA_WORDS = new Set(listWords(METADATA_LABELS));
 const WORDS_BY_ENDING = new Map<string, string[]>();
 for (const word of listWords(ANSWER_LABELS, EXPLANATION_LABELS, METADATA_LABELS)) {
   WORDS_BY_ENDING.set(word.slice(-1), (WORDS_BY_ENDING.get(word.slice(-1)) ?? []).concat(word));
-}
-
-function isLowerCase(character: string): boolean {
-  return character !== character.toUpperCase();
 }
 
 /** Rejects the end of a longer word, and code such as `stack[top]` and `type: 'text'`. */

@@ -1,7 +1,8 @@
-import { parseAnswerValue } from '../text/answerValue';
+import { getLetterIndex, parseAnswerValue } from '../text/answerValue';
+import { isClearQuestion } from '../text/sentences';
 import { listWords } from '../text/words';
 import { ANSWER_LABELS } from '../vocabulary';
-import type { ClassifiedLine } from './classifiedLine';
+import { type ClassifiedLine, isLabelOnly } from './classifiedLine';
 import { matchHeading } from './headings';
 import { haveSameStyle, isAtTextBoundary, type OptionLabel, SEPARATION } from './optionLabels';
 
@@ -23,21 +24,23 @@ function startsSequence(
   const isAtBoundary = isAtTextBoundary(line.folded, labelA);
   const isLeading = labelA.separation === SEPARATION.lineStart;
   if (labelA.separation < SEPARATION.space && !isAtBoundary) return false;
-  if (!labelA.isPunctuated && labelA.separation < SEPARATION.gap) return false;
+  const isWeak = !labelA.isPunctuated && labelA.separation < SEPARATION.gap;
+  if (isWeak && !isAtBoundary) return false;
   let last = labelA;
   for (const label of line.labels) {
     const isNext = label.letterIndex === last.letterIndex + 1 && label.start > last.end;
     if (isNext && (haveSameStyle(label, labelA) || label.separation === SEPARATION.gap)) last = label;
   }
+  if (isWeak) return last.letterIndex >= getLetterIndex('D');
   const nextLabel = getLeadingLabel(nextLine);
   if (nextLabel?.letterIndex === last.letterIndex + 1) return isLeading || labelA.isPunctuated;
   if (nextLabel?.letterIndex === 0 && nextLine?.kind === 'option') return false;
-  return last.letterIndex >= (isAtBoundary && (labelA.isPunctuated || isLeading) ? 1 : 2);
+  return last.letterIndex >= getLetterIndex(isAtBoundary && (labelA.isPunctuated || isLeading) ? 'B' : 'C');
 }
 
 /** Below a label on its own line, `3` or `Essay` is the option's text. */
 function markOptionText(line: ClassifiedLine, previous: ClassifiedLine | undefined): void {
-  if (previous?.kind !== 'option' || previous.labels[0].end < previous.folded.length) return;
+  if (!isLabelOnly(previous)) return;
   if (line.kind !== 'text' && line.kind !== 'heading') return;
   line.kind = 'text';
   line.numbers = [];
@@ -53,10 +56,19 @@ function markAnsweredStem(line: ClassifiedLine, next: ClassifiedLine | undefined
   line.labels = [];
 }
 
+/** Above `A. 10`, the lines `A、B两地相距( )` and `C. S. Lewis wrote what?` are stems. */
+function markLetteredStem(lines: ClassifiedLine[], index: number): void {
+  const line = lines[index];
+  const next = lines[index + 1];
+  if (line.kind !== 'option' || next?.kind !== 'option' || next.labels[0].letterIndex !== 0) return;
+  if (lines[index - 1]?.kind === 'option' || !isClearQuestion(line.folded)) return;
+  line.kind = 'text';
+  line.labels = [];
+}
+
 /** Sets openingLabel, and promotes a line such as `B蓝` to an option when its neighbours form a sequence. */
 function markOptions(lines: ClassifiedLine[], index: number): void {
   const line = lines[index];
-
   if (line.labels.length === 0 || line.kind === 'key' || line.kind === 'heading') return;
   const leadingLabel = getLeadingLabel(line);
   if (line.kind === 'option') {
@@ -81,6 +93,7 @@ export function applyNeighbors(lines: ClassifiedLine[], index: number): void {
   const line = lines[index];
   markOptionText(line, lines[index - 1]);
   if (getLeadingLabel(lines[index - 1])?.delimiter !== '()') markAnsweredStem(line, lines[index + 1]);
+  markLetteredStem(lines, index);
   markOptions(lines, index);
   // `Answer` without a colon, above `B`
   if (

@@ -82,9 +82,15 @@ function readLabel(folded: string, letterPosition: number, contentStart: number)
   else if (folded[start - 1] === '*' && isSpace(folded.charAt(start - 2))) start -= 1;
   const separation = start === 0 ? SEPARATION.lineStart : getSeparation(folded, start);
 
+  // A tab is a delimiter only on a line that starts with `A<tab>`. Elsewhere it separates columns.
+  const allowsTab =
+    start === 0 ||
+    (separation === SEPARATION.gap &&
+      folded[contentStart + 1] === '\t' &&
+      isCasedLetter(folded[contentStart]));
   let delimiter = '';
   if (isBracketed) delimiter = '()';
-  else if (start === 0 && folded.slice(letterPosition, delimiterPosition).includes('\t')) delimiter = '\t';
+  else if (allowsTab && folded.slice(letterPosition, delimiterPosition).includes('\t')) delimiter = '\t';
   else if (isOneOf(next, PUNCTUATED_DELIMITERS)) delimiter = next;
   else if (isOneOf(next, OTHER_DELIMITERS)) {
     const isMinusSign = isOneOf(next, '-–') && isDigit(folded.charAt(delimiterPosition + 1));

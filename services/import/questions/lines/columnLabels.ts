@@ -1,6 +1,8 @@
 import { createWordMap } from '../text/words';
 import { ANSWER_LABELS, EXPLANATION_LABELS, METADATA_LABELS, STEM_COLUMN_HEADERS } from '../vocabulary';
 
+/** The stem, the answer, and a number or an option */
+const MIN_COLUMN_COUNT = 3;
 const COLUMN_KINDS = createWordMap({
   metadata: METADATA_LABELS,
   explanation: EXPLANATION_LABELS,
@@ -15,7 +17,7 @@ const OPTION_HEADER = /^(?:[A-Za-z]{1,10} |[^A-Za-z]{0,4})([A-H])[^A-Za-z]{0,4}$
  * Returns the label to put before each column's cells, or null for any other row.
  */
 export function findColumnLabels(headers: string[]): string[] | null {
-  if (headers.length < 3) return null;
+  if (headers.length < MIN_COLUMN_COUNT) return null;
   const kinds = headers.map((header) => COLUMN_KINDS.get(header.toLowerCase()));
   const hasOneStem = kinds.filter((kind) => kind === 'stem').length === 1;
   if (!hasOneStem || !kinds.includes('answer')) return null;

@@ -3,6 +3,7 @@ import type { CellPosition, EmphasisRange, Paragraph } from '../../paragraph';
 import { BATCH_SIZE } from '../batches';
 import { cleanParagraph } from './cleanParagraph';
 import type { Line, LineBreak } from './line';
+import { removeRedundantLabel } from './redundantLabels';
 
 function isSameCell(first: CellPosition | null, second: CellPosition | null): boolean {
   if (!first || !second) return false;
@@ -46,7 +47,7 @@ export async function splitLines(paragraphs: Paragraph[], checkpoint: Checkpoint
   let isAfterBlank = false;
   let textCount = 0;
   for (let paragraphIndex = 0; paragraphIndex < paragraphs.length; paragraphIndex += 1) {
-    const paragraph = cleanParagraph(paragraphs[paragraphIndex]);
+    const paragraph = cleanParagraph(removeRedundantLabel(paragraphs, paragraphIndex));
     const previousCell = paragraphs[paragraphIndex - 1]?.cell ?? null;
     const texts = paragraph.text.split('\n');
     const lineRanges = distributeRanges(texts, paragraph.emphasisRanges);

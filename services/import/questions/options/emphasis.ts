@@ -9,6 +9,12 @@ export type EmphasisSignal = `${EmphasisKind} ${'text' | 'label'}`;
 const MIN_COVERED_RATIO = 0.6;
 const LABEL_SYMBOL = /[A-Za-z\d①-⑧]/;
 
+/** Returns 'bold label' for 'bold text', and the reverse. */
+export function getCounterpartSignal(signal: EmphasisSignal): EmphasisSignal {
+  const [kind, part] = signal.split(' ') as [EmphasisKind, string];
+  return part === 'text' ? `${kind} label` : `${kind} text`;
+}
+
 function findCoveringKinds(line: ClassifiedLine, start: number, end: number): EmphasisKind[] {
   const coveredLengths = { bold: 0, underline: 0, highlight: 0, color: 0 };
   const kinds: EmphasisKind[] = [];

@@ -1,18 +1,29 @@
 import type { ClassifiedLine } from '../classify/classifiedLine';
 import { haveSameStyle, isAtTextBoundary, isMemberAccess, SEPARATION } from '../classify/optionLabels';
-import { isCasedLetter } from '../text/characters';
+import { isCasedLetter, skipSpaces } from '../text/characters';
 import { createLineStart, type OptionLayout, type OptionStart } from './layout';
 import { buildLetterSequence, type Candidate, type LetterSequence } from './letterSequence';
 
 /** Only the last letters A of an item are tried as its first label, which keeps a long item linear. */
 const MAX_FIRST_LABEL_COUNT = 16;
 
+/** True for the C of `B、C、D` or `B. C. Darwin`, and for the second A of `A<tab>A poet`. */
+function startsOptionText({ labels, folded }: ClassifiedLine, labelIndex: number): boolean {
+  const label = labels[labelIndex];
+  const previous = labels[labelIndex - 1];
+  if (!previous || skipSpaces(folded, previous.end) !== label.start) return false;
+  if (label.separation < SEPARATION.space || previous.delimiter === '\t') return true;
+  return (
+    label.separation === SEPARATION.space && previous.isPunctuated && previous.separation >= SEPARATION.gap
+  );
+}
+
 function listCandidates(lines: ClassifiedLine[], stemStart: number): Candidate[] {
   const candidates: Candidate[] = [];
   lines.forEach((line, lineIndex) => {
     line.labels.forEach((label, labelIndex) => {
       if (lineIndex === 0 && label.start < stemStart) return;
-      // The first B of `Vitamin B. B. Iron` and the C of `B、C、D` are text.
+      // The first B of `Vitamin B. B. Iron` is text.
       const next = line.labels[labelIndex + 1];
       const endsOptionText =
         label.separation < SEPARATION.gap &&
@@ -20,10 +31,7 @@ function listCandidates(lines: ClassifiedLine[], stemStart: number): Candidate[]
         next.separation === SEPARATION.space &&
         haveSameStyle(next, label) &&
         [0, 1].includes(next.letterIndex - label.letterIndex);
-
-      const isOptionText =
-        label.separation < SEPARATION.space && line.labels[labelIndex - 1]?.end === label.start;
-      if (!endsOptionText && !isOptionText)
+      if (!endsOptionText && !startsOptionText(line, labelIndex))
         candidates.push({ label, line, lineIndex, order: candidates.length });
     });
   });
@@ -77,14 +85,15 @@ function findRepeatedLabels(candidates: Candidate[], members: Candidate[]): Cand
     const previous = candidates[candidate.order - 1];
     if (previous.line === line && line.folded.slice(previous.label.end, label.start).trim() === '')
       return false;
-    const rival = members.find((member) => member.label.letterIndex === label.letterIndex);
-    if (label.separation === SEPARATION.gap || (rival && !haveSameStyle(rival.label, label))) return true;
-    return rival === previous && label.separation >= rival.label.separation;
+    const duplicate = members.find((member) => member.label.letterIndex === label.letterIndex);
+    if (label.separation === SEPARATION.gap || (duplicate && !haveSameStyle(duplicate.label, label)))
+      return true;
+    return duplicate === previous && label.separation >= duplicate.label.separation;
   });
 }
 
 /** `C. Franklin D. Roosevelt` below options that each have their own line */
-function hasDoubtfulLastLabel(members: Candidate[]): boolean {
+function hasAmbiguousLastLabel(members: Candidate[]): boolean {
   const { label, line } = members[members.length - 1];
   return (
     members.length > 2 &&
@@ -127,5 +136,5 @@ export function findLetterLayout(lines: ClassifiedLine[], stemStart: number): Op
   const starts = printed.map((member) => createStart(member, member.label.letterIndex));
   const hasMissingLabel = members[members.length - 1].label.letterIndex >= members.length;
   if (hasMissingLabel) return { labelKind: 'letter', starts: insertMissingStarts(starts), isIrregular: true };
-  return { labelKind: 'letter', starts, isIrregular: hasDoubtfulLastLabel(members) };
+  return { labelKind: 'letter', starts, isIrregular: hasAmbiguousLastLabel(members) };
 }

@@ -30,6 +30,8 @@ const MIN_RANK = 3;
 const SAME_STYLE_BONUS = 3;
 const PUNCTUATION_BONUS = 2;
 const DELIMITER_BONUS = 1;
+/** A list that starts with `a.run()` loses to one that starts with any other clear label. */
+const MEMBER_ACCESS_PENALTY = 3;
 
 /** Rates label as a member of the list that starts with first. */
 function rankLabel(label: OptionLabel, first: OptionLabel): number {
@@ -41,7 +43,8 @@ function rankLabel(label: OptionLabel, first: OptionLabel): number {
 
 /** Only a clear label may stand out of order, as C does in two columns, or follow a missing letter. */
 function isClearLabel(label: OptionLabel, first: OptionLabel): boolean {
-  if (label.isUpperCase !== first.isUpperCase || label.delimiter === '') return false;
+  if (label.isUpperCase !== first.isUpperCase) return false;
+  if (label.delimiter === '') return first.delimiter.trim() === '' && label.separation >= SEPARATION.space;
   if (haveSameStyle(label, first)) return label.separation >= SEPARATION.space;
   return label.isPunctuated && label.separation >= SEPARATION.gap;
 }
@@ -118,5 +121,6 @@ export function buildLetterSequence(candidates: Candidate[], first: Candidate): 
   while (members.length > 1 && isLastMemberText(members)) members.pop();
   if (!hasEnoughMembers(members)) return null;
   const score = members.reduce((sum, { label }) => sum + rankLabel(label, first.label), 0);
-  return { members, score: isMemberAccess(first.line.folded, first.label) ? score - 1 : score };
+  if (!isMemberAccess(first.line.folded, first.label)) return { members, score };
+  return members[1].label.isUpperCase ? null : { members, score: score - MEMBER_ACCESS_PENALTY };
 }

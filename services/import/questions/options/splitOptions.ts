@@ -2,7 +2,8 @@ import { IMAGE_PLACEHOLDER } from '@/constants/question';
 
 import type { ClassifiedLine } from '../classify/classifiedLine';
 import { parseAnswerValue } from '../text/answerValue';
-import { isWrapped } from '../text/sentences';
+import { isOneOf } from '../text/characters';
+import { isProse, isWrapped } from '../text/sentences';
 import { type EmphasisSignal, findEmphasisSignals } from './emphasis';
 import type { OptionStart } from './layout';
 
@@ -13,7 +14,13 @@ export interface ItemOption {
 }
 
 /** A line that starts in lower case or with a symbol, or that ends like code */
-const CONTINUATION = /^\s*[a-z,;{}<“‘"]|^\s{4}|[;{}]$/;
+const CONTINUATION = /^\s*[a-z,;{}<]|^\s{4}|[;{}]$/;
+const QUOTATION = /^\s*[“‘"]/;
+
+/** A long quotation is more likely a passage for the next question. */
+function isContinuation(folded: string): boolean {
+  return CONTINUATION.test(folded) || (QUOTATION.test(folded) && !isProse(folded));
+}
 
 /** Returns the index of the first line after the last option's text. */
 function findOptionsEnd(lines: ClassifiedLine[], starts: OptionStart[]): number {
@@ -30,8 +37,9 @@ function findOptionsEnd(lines: ClassifiedLine[], starts: OptionStart[]): number 
     const previousText = lines[end - 1].folded;
     if (!hasMultiLineOption && (parseAnswerValue(folded) || folded.trim() === IMAGE_PLACEHOLDER)) break;
     const isSameParagraph = breakBefore === 'soft' && labelLine.breakBefore !== 'soft';
-    const isUnfinished = hasMultiLineOption || isWrapped(previousText) || /[,、:]$/.test(previousText);
-    if (!isSameParagraph && !CONTINUATION.test(folded) && !(isUnfinished && breakBefore !== 'blank')) break;
+    const isUnfinished =
+      hasMultiLineOption || isWrapped(previousText) || isOneOf(previousText.slice(-1), ',、:');
+    if (!isSameParagraph && !isContinuation(folded) && !(isUnfinished && breakBefore !== 'blank')) break;
   }
   return end;
 }
@@ -51,6 +59,23 @@ export function sliceLines(
   return texts.join('\n').trim();
 }
 
+function findSignals(
+  lines: ClassifiedLine[],
+  { lineIndex, start, end }: OptionStart,
+  next: OptionStart | undefined,
+): EmphasisSignal[] {
+  const line = lines[lineIndex];
+  const signals = findEmphasisSignals(
+    line,
+    start,
+    end,
+    next?.lineIndex === lineIndex ? next.start : line.text.length,
+  );
+  const lineBelow = lines[lineIndex + 1];
+  const isTextBelow = end === line.text.length && lineBelow && next?.lineIndex !== lineIndex + 1;
+  return isTextBelow ? signals.concat(findEmphasisSignals(lineBelow, 0, 0, lineBelow.text.length)) : signals;
+}
+
 /** Cuts the options out of the body, in label order. trailingLines is the text below the last option. */
 export function splitOptions(
   lines: ClassifiedLine[],
@@ -58,19 +83,13 @@ export function splitOptions(
 ): { options: ItemOption[]; trailingLines: ClassifiedLine[] } {
   const optionsEnd = findOptionsEnd(lines, starts);
   const options: ItemOption[] = [];
-  starts.forEach(({ optionIndex, lineIndex, start, end, hasAsterisk }, position) => {
+  starts.forEach(({ optionIndex, lineIndex, end, hasAsterisk }, position) => {
     const next = starts[position + 1];
-    const line = lines[lineIndex];
     while (options.length < optionIndex) options.push({ text: '', hasAsterisk: false, signals: [] });
     options[optionIndex] = {
       text: sliceLines(lines, lineIndex, end, next?.lineIndex ?? optionsEnd - 1, next?.start ?? Infinity),
       hasAsterisk,
-      signals: findEmphasisSignals(
-        line,
-        start,
-        end,
-        next?.lineIndex === lineIndex ? next.start : line.text.length,
-      ),
+      signals: findSignals(lines, starts[position], next),
     };
   });
   return { options, trailingLines: lines.slice(optionsEnd) };

@@ -13,7 +13,6 @@ import type { StatedAnswer } from './statedAnswer';
 /** An item with its answers in order of precedence. */
 export interface AnsweredItem {
   item: Item;
-
   answers: StatedAnswer[];
   hasUnmatchedKey: boolean;
 }

@@ -1,15 +1,24 @@
 import type { ExcludedItem } from '@/types/import';
 
 import type { Item } from '../assemble/buildItem';
-import { matchQuestionNumbers } from '../classify/questionNumbers';
+import { readPassage } from '../assemble/passages';
+import type { ClassifiedLine } from '../classify/classifiedLine';
 import { parseAnswerValue } from '../text/answerValue';
 import { foldText } from '../text/foldText';
-import { isQuestionLike } from '../text/sentences';
+import { endsWithSlot, isClearQuestion } from '../text/sentences';
+import { createWordPattern } from '../text/words';
+import { TASK_VERBS } from '../vocabulary';
 import { type AnsweredItem, joinLines } from './createDraft';
 import { interpretAnswer } from './interpretAnswer';
 
 /** Up to this many lettered lines in an essay section are the parts of an essay, not options. */
 const MAX_ESSAY_PART_COUNT = 3;
+/** The start of `Describe Mars.` */
+const TASK_START = new RegExp(`^${createWordPattern(TASK_VERBS)}(?![a-z])`, 'i');
+
+function isTask(stem: string): boolean {
+  return TASK_START.test(stem) && !endsWithSlot(foldText(stem));
+}
 
 function isFreeTextItem(item: Item, answerText: string | undefined): boolean {
   if (item.options.length > 0) {
@@ -20,8 +29,8 @@ function isFreeTextItem(item: Item, answerText: string | undefined): boolean {
   const valueKind = answerText && parseAnswerValue(foldText(answerText))?.kind;
   if (item.kind === 'freeText' || item.kind === 'notes')
     return valueKind !== 'truth' || item.stem.includes('__');
-
-  return answerText !== undefined && valueKind !== 'letters' && interpretAnswer(answerText, item) === null;
+  if (answerText === undefined) return isTask(item.stem);
+  return valueKind !== 'letters' && interpretAnswer(answerText, item) === null;
 }
 
 /** Returns the entry for "Left out" when the item is a fill-in or an essay. */
@@ -33,16 +42,14 @@ export function createExcludedItem({ item, answers }: AnsweredItem): ExcludedIte
   return { stem: item.fullText, modelAnswer: joinLines(answerTexts.concat(item.explanationLines)) };
 }
 
-function mayBeQuestion(folded: string): boolean {
-  return (
-    isQuestionLike(folded.replace(/:$/, '')) ||
-    matchQuestionNumbers(folded).some((number) => !number.isTentative)
-  );
+function mayBeQuestion({ folded, numbers }: ClassifiedLine): boolean {
+  return isClearQuestion(folded) || numbers.some((number) => !number.isTentative);
 }
 
-/** Returns the lines below the item's options that may be questions, although they started no item. */
-export function listStrayQuestions({ trailingTexts }: Item): ExcludedItem[] {
-  return trailingTexts
-    .filter((text) => mayBeQuestion(foldText(text)))
-    .map((stem) => ({ stem, modelAnswer: null }));
+/** Returns the text below the item's options when it is a passage, or else its lines that may be questions. */
+export function listTrailingItems({ trailingLines }: Item): ExcludedItem[] {
+  if (trailingLines.length === 0) return [];
+  const passage = trailingLines.every(mayBeQuestion) ? null : readPassage(trailingLines);
+  const stems = passage ? [passage] : trailingLines.filter(mayBeQuestion).map((line) => line.text.trim());
+  return stems.map((stem) => ({ stem, modelAnswer: null }));
 }

@@ -7,6 +7,7 @@ import {
   isAscending,
   parseAnswerValue,
 } from '../text/answerValue';
+import { isOneOf } from '../text/characters';
 import { foldText } from '../text/foldText';
 import { createWordPattern } from '../text/words';
 import { AND_WORDS, FALSE_WORDS, OR_WORDS, TRUE_WORDS } from '../vocabulary';
@@ -31,13 +32,21 @@ const LEADING_TRUTH = new RegExp(
   'i',
 );
 /** After the first label: `or C`, `/C`, `-D`, `, C …` or `++`, which leave the answer in doubt */
-const DOUBTFUL_CONTINUATION = new RegExp(
+const AMBIGUOUS_CONTINUATION = new RegExp(
   `^(?:\\s*(?:${createWordPattern(OR_WORDS, AND_WORDS)}|[/~,、&]|-(?! ))\\s*\\(?[A-Hb-h1-8](?![A-Za-z])|\\s*[+#?]|\\.\\d)`,
 );
 /** The labels of `A. Mars; C. Venus` */
 const REPEATED_LABEL = /(?:^|[\s;,、])\(?([A-Ha-h])[.:、)]/;
 /** A letter that is not part of a word */
 const LONE_LETTER = /\b[A-H]\b/;
+/** A label that is also an article or a count */
+const ARTICLE_OR_DIGIT = /^[Aa1-8]$/;
+const STARTS_WITH_LOWER_CASE_WORD = /^ [a-z]/;
+/** Text that follows a label without punctuation between them */
+const STARTS_WITHOUT_PUNCTUATION = /^ ?[^\s.。,、:;(\-–—]/;
+const LETTER_RUN = /^[A-H]{3,}$/;
+/** `F` or `(f)`, which is either false or the sixth option */
+const LETTER_F = /^\W*f\W*$/i;
 const LEADING_PUNCTUATION = /^[\s.。,，、:：;；)）\-–—．]+/;
 
 function mapValue(value: AnswerValue, folded: string, item: Item): number[] | null {
@@ -49,7 +58,7 @@ function mapValue(value: AnswerValue, folded: string, item: Item): number[] | nu
   if (optionCount === 0) return value.indexes;
   const truthIndexes = getTruthIndexes(item.options);
   if (truthIndexes) return [truthIndexes.indexOf(value.indexes[0])];
-  const isLetterF = /^\W*f\W*$/i.test(folded) && optionCount > getLetterIndex('F');
+  const isLetterF = LETTER_F.test(folded) && optionCount > getLetterIndex('F');
   return isLetterF ? [getLetterIndex('F')] : null;
 }
 
@@ -79,8 +88,8 @@ function namesFurtherOption(folded: string, item: Item): boolean {
 
 /** True when the leading label is the subject of a sentence: `A is wrong, so B`, `A cell wall`, `2 moons` */
 function startsSentence(leadingText: string, rest: string): boolean {
-  if (/^[Aa1-8]$/.test(leadingText) && /^ [a-z]/.test(rest)) return true;
-  const isUnpunctuated = /[A-H]$/.test(leadingText) && /^ ?[^\s.。,、:;(\-–—]/.test(rest);
+  if (ARTICLE_OR_DIGIT.test(leadingText) && STARTS_WITH_LOWER_CASE_WORD.test(rest)) return true;
+  const isUnpunctuated = isOneOf(leadingText.slice(-1), 'ABCDEFGH') && STARTS_WITHOUT_PUNCTUATION.test(rest);
   return isUnpunctuated && LONE_LETTER.test(rest);
 }
 
@@ -99,19 +108,20 @@ function interpretLeadingValue(answerText: string, item: Item): Interpretation |
   const comment = answerText.slice(answerText.length - rest.length).replace(LEADING_PUNCTUATION, '');
   const optionText = normalizeText(indexes.map((index) => item.options[index]?.text ?? '').join(';'));
   if ([optionText, `(${optionText})`].includes(normalizeText(comment))) return { indexes, comment: '' };
-  if (findOptionByText(item.options, comment) !== -1 || DOUBTFUL_CONTINUATION.test(rest)) return null;
+  if (findOptionByText(item.options, comment) !== -1 || AMBIGUOUS_CONTINUATION.test(rest)) return null;
   // `B (correct)` confirms the answer, and `B (wrong)` is a graded attempt.
-  const verdict = parseAnswerValue(foldText(comment));
-  if (verdict) return verdict.kind === 'truth' && verdict.indexes[0] === 0 ? { indexes, comment: '' } : null;
+  const commentValue = parseAnswerValue(foldText(comment));
+  if (commentValue)
+    return commentValue.kind === 'truth' && commentValue.indexes[0] === 0 ? { indexes, comment: '' } : null;
 
   const repeatsOption = optionText !== '' && normalizeText(comment).startsWith(optionText);
   // `A. Mars and C. Venus` may name a second answer.
-  const isDoubtful = repeatsOption ? namesFurtherOption(rest, item) : startsSentence(leadingText, rest);
-  return isDoubtful ? null : { indexes, comment };
+  const isAmbiguous = repeatsOption ? namesFurtherOption(rest, item) : startsSentence(leadingText, rest);
+  return isAmbiguous ? null : { indexes, comment };
 }
 
 function isUnorderedRun(folded: string): boolean {
-  return /^[A-H]{3,}$/.test(folded) && !isAscending(folded);
+  return LETTER_RUN.test(folded) && !isAscending(folded);
 }
 
 function interpretText(answerText: string, item: Item): Interpretation | null {
@@ -124,8 +134,9 @@ function interpretText(answerText: string, item: Item): Interpretation | null {
   // `BAC` orders the options, or answers three questions.
   if (indexes && item.kind !== 'multiple' && isUnorderedRun(folded)) return null;
   const textIndex = findOptionByText(item.options, answerText);
-  // `AB` is ambiguous when one option reads `AB`.
-  if (indexes) return textIndex === -1 ? { indexes, comment: '' } : null;
+  // `AB` is ambiguous when one option reads `AB`, and so is `A. C` when option A reads `C`.
+  if (indexes)
+    return textIndex === -1 && !findRepeatedOptions(folded, item) ? { indexes, comment: '' } : null;
   if (textIndex !== -1) return { indexes: [textIndex], comment: '' };
   return value ? null : interpretLeadingValue(answerText, item);
 }

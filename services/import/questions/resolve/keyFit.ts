@@ -32,7 +32,7 @@ export function getEntries(group: KeyGroup, run: ItemRun): Map<number, KeyEntry>
 }
 
 /** Letters suit an item with options, √ a statement, and free text a fill-in or an essay. */
-function suitsItem({ answerText }: KeyEntry, item: Item): boolean {
+function isCompatibleEntry({ answerText }: KeyEntry, item: Item): boolean {
   const kind = parseAnswerValue(foldText(answerText))?.kind;
   if (item.options.length > 0)
     return kind === 'letters' || kind === 'digits' || interpretAnswer(answerText, item) !== null;
@@ -62,7 +62,8 @@ export function measureFit(group: KeyGroup, run: ItemRun): Fit {
     if (entry && samples.length < SAMPLE_SIZE) samples.push({ entry, item });
   });
   if (samples.length === 0 || haveConflictingHeadings(group, samples[0].item)) return 'none';
-  if (samples.filter(({ entry, item }) => suitsItem(entry, item)).length < samples.length / 2) return 'none';
+  if (samples.filter(({ entry, item }) => isCompatibleEntry(entry, item)).length < samples.length / 2)
+    return 'none';
 
   // A run with gaps in its numbering has fewer items than its key has entries.
   const coveredCount =

@@ -2,7 +2,6 @@ import { OPTION_LETTERS } from '@/constants/question';
 
 import type { Item } from '../assemble/buildItem';
 import type { ItemOption } from '../options/splitOptions';
-
 import { foldText } from '../text/foldText';
 import { createWordPattern } from '../text/words';
 import { AND_WORDS, OR_WORDS, REFERENCE_WORDS } from '../vocabulary';

@@ -15,7 +15,7 @@ import {
   takeAnswers,
 } from './collectAnswers';
 import { type AnsweredItem, createDraft } from './createDraft';
-import { createExcludedItem, listStrayQuestions } from './excludedItems';
+import { createExcludedItem, listTrailingItems } from './excludedItems';
 import { createFormattingUsage, findFormattingAnswers, recordFormatting } from './sources/formatting';
 import { matchKeys } from './sources/key';
 import { isFromStem } from './statedAnswer';
@@ -80,6 +80,8 @@ export async function resolveItems(
   const result: ParseResult = { questions: [], excludedItems: [] };
   let hasQuestion = false;
   await visitInBatches(answeredItems, scaleCheckpoint(checkpoint, 0.6, 1), (answered) => {
+    const { passage } = answered.item;
+    if (passage) result.excludedItems.push({ stem: passage, modelAnswer: null });
     const excludedItem = createExcludedItem(answered);
     if (excludedItem) {
       result.excludedItems.push(excludedItem);
@@ -87,7 +89,7 @@ export async function resolveItems(
     }
     const draft = createDraft(answered);
     result.questions.push(draft);
-    listStrayQuestions(answered.item).forEach((stray) => result.excludedItems.push(stray));
+    listTrailingItems(answered.item).forEach((trailingItem) => result.excludedItems.push(trailingItem));
     assertQuestionLimit(result.questions.length);
     hasQuestion ||= hasClearOptions(answered.item) || draft.correct.length > 0;
   });

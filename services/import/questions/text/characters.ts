@@ -18,6 +18,10 @@ export function isCasedLetter(character: string): boolean {
   return character < '\u2000' && character.toLowerCase() !== character.toUpperCase();
 }
 
+export function isLowerCase(character: string): boolean {
+  return character !== character.toUpperCase();
+}
+
 export function isIdeograph(character: string): boolean {
   return character >= '\u3400' && character <= '\u9fff';
 }

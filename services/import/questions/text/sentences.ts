@@ -6,6 +6,7 @@ import { isIdeograph, isOneOf } from './characters';
 const TAIL_LENGTH = 30;
 const MAX_TITLE_WIDTH = 70;
 const MIN_WRAPPED_WIDTH = 56;
+const MIN_PROSE_WIDTH = 120;
 /** `( )`, `(√)。` or `( ) B` at the end of a line. `run()` is code. */
 const FINAL_SLOT =
   /(?:^|[^a-z]|[a-z](?![([][)\]]))(?:[([]([^()[\]]*)[)\]]|\(\s*\)[\s.。]*([A-HTYN√×对错]{1,8}))[\s.。]*$/;
@@ -23,10 +24,10 @@ function getFinalSlotValue(folded: string): string | null {
   return match && (match[1] ?? match[2]).trim();
 }
 
-/** An ideograph is two columns wide. Counting stops above MAX_TITLE_WIDTH. */
-function measureWidth(folded: string): number {
+/** An ideograph is two columns wide. Counting stops above maxWidth. */
+function measureWidth(folded: string, maxWidth: number): number {
   let width = 0;
-  for (let index = 0; index < folded.length && width <= MAX_TITLE_WIDTH; index += 1) {
+  for (let index = 0; index < folded.length && width <= maxWidth; index += 1) {
     width += isIdeograph(folded[index]) ? 2 : 1;
   }
   return width;
@@ -58,14 +59,26 @@ export function isQuestionLike(folded: string): boolean {
   return isOneOf(folded.slice(-1), '?:…') || BLANK.test(folded) || endsWithSlot(folded);
 }
 
+/** Like isQuestionLike, but a final colon does not count, because it may introduce a list. */
+export function isClearQuestion(folded: string): boolean {
+  return isQuestionLike(folded.endsWith(':') ? folded.slice(0, -1) : folded);
+}
+
 /** A short line that is not a sentence: `The solar system` */
 export function isTitleLike(folded: string): boolean {
   return (
-    measureWidth(folded) <= MAX_TITLE_WIDTH && !endsSentence(folded) && !isOneOf(folded.slice(-1), ',{}')
+    measureWidth(folded, MAX_TITLE_WIDTH) <= MAX_TITLE_WIDTH &&
+    !endsSentence(folded) &&
+    !isOneOf(folded.slice(-1), ',{}')
   );
 }
 
 /** A long line that stops inside a sentence, as text copied from a PDF does. */
 export function isWrapped(folded: string): boolean {
-  return measureWidth(folded) >= MIN_WRAPPED_WIDTH && !endsSentence(folded);
+  return measureWidth(folded, MIN_WRAPPED_WIDTH) >= MIN_WRAPPED_WIDTH && !endsSentence(folded);
+}
+
+/** A line that is too long to be a title or a note. */
+export function isProse(folded: string): boolean {
+  return measureWidth(folded, MIN_PROSE_WIDTH) >= MIN_PROSE_WIDTH;
 }

@@ -83,10 +83,11 @@ function findChoiceAnswer(item: Item): StemAnswer | null {
 
 /** Finds an answer without a label or parentheses, in the stem or on its own line below the options. */
 export function findBareAnswer(item: Item): StemAnswer | null {
-  const { stem, options, trailingTexts } = item;
-  const trailingValue = trailingTexts.length > 0 ? parseAnswerValue(foldText(trailingTexts[0])) : null;
+  const { stem, options, trailingLines } = item;
+  const trailingText = trailingLines[0]?.text.trim();
+  const trailingValue = trailingText ? parseAnswerValue(foldText(trailingText)) : null;
   if (trailingValue && trailingValue.kind !== 'digits') {
-    return { answerTexts: [trailingTexts[0]], stem, isCertain: true, isInBlank: false };
+    return { answerTexts: [trailingText], stem, isCertain: true, isInBlank: false };
   }
   return options.length > 0 ? findChoiceAnswer(item) : matchPatterns(stem, STATEMENT_PATTERNS);
 }

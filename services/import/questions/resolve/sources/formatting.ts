@@ -2,7 +2,7 @@ import { areArraysEqual } from '@/utils/areArraysEqual';
 
 import type { Section } from '../../assemble/block';
 import type { Item } from '../../assemble/buildItem';
-import type { EmphasisSignal } from '../../options/emphasis';
+import { type EmphasisSignal, getCounterpartSignal } from '../../options/emphasis';
 import { getLetterIndex } from '../../text/answerValue';
 import { interpretAnswer } from '../interpretAnswer';
 import { formatMarkedOptions, isFromStem, type StatedAnswer } from '../statedAnswer';
@@ -31,7 +31,7 @@ const MIN_SUPPORT = 2;
 /** A signal with less than this share of the marked questions is stray formatting. */
 const MIN_SUPPORT_RATIO = 0.1;
 /** A signal with this share of the best signal's support can contradict it. */
-const MIN_RIVAL_RATIO = 0.5;
+const MIN_CONFLICT_RATIO = 0.5;
 
 /** Returns each signal that some but not all options have. */
 function findMarks({ options }: Item): Mark[] {
@@ -81,18 +81,32 @@ function isMostlyMarked(coverage: Coverage | undefined, minCount: number): boole
   );
 }
 
+/** True when mark has the emphasis of best on the other part of a further option. */
+function extendsMark(mark: Mark, best: Mark): boolean {
+  const hasFurtherLetter = mark.letters.split('').some((letter) => !best.letters.includes(letter));
+  return hasFurtherLetter && mark.signal === getCounterpartSignal(best.signal);
+}
+
 /** Returns the letters that the document's usual emphasis marks. Several results contradict each other. */
 export function findFormattingAnswers(usage: FormattingUsage, item: Item): string[] {
   const section = usage.sections.get(item.section);
   if (!isMostlyMarked(usage.document, 1) && !isMostlyMarked(section, MIN_SUPPORT)) return [];
-  const getSupport = (mark: Mark): number => usage.support.get(mark.signal) ?? 0;
+  const getSupport = (signal: EmphasisSignal): number => usage.support.get(signal) ?? 0;
   const minSupport = Math.max(
     Math.min(MIN_SUPPORT, usage.choiceCount),
     MIN_SUPPORT_RATIO * (section?.markedCount ?? 0),
   );
+  // A typist may emphasise the label in one question and the text in the next, so the two support each other.
   const marks = findMarks(item)
-    .filter((mark) => getSupport(mark) >= minSupport)
-    .sort((first, second) => getSupport(second) - getSupport(first));
-  const rivals = marks.filter((mark) => getSupport(mark) >= MIN_RIVAL_RATIO * getSupport(marks[0]));
-  return Array.from(new Set(rivals.map((mark) => mark.letters)));
+    .filter(
+      ({ signal }) =>
+        getSupport(signal) + Math.max(0, getSupport(getCounterpartSignal(signal))) >= minSupport,
+    )
+    .sort((first, second) => getSupport(second.signal) - getSupport(first.signal));
+  const best = marks[0];
+  const supportedMarks = marks.filter(
+    (mark) =>
+      getSupport(mark.signal) >= MIN_CONFLICT_RATIO * getSupport(best.signal) || extendsMark(mark, best),
+  );
+  return Array.from(new Set(supportedMarks.map((mark) => mark.letters)));
 }

@@ -86,16 +86,16 @@ async function assignEntries(
   checkpoint: Checkpoint,
 ): Promise<void> {
   const entries = getEntries(group, run);
-  const owners = new Map<KeyEntry, Item>();
+  const itemsByEntry = new Map<KeyEntry, Item>();
   await visitInBatches(run.items, checkpoint, (item, index) => {
     const entry = entries.get(run.numbers[index]);
     if (!entry) return;
     // Two questions with one number: the entry could belong to either.
-    const duplicate = owners.get(entry);
+    const duplicate = itemsByEntry.get(entry);
     if (duplicate) matches.set(duplicate, 'unmatched');
     const earlier = matches.get(item) ?? [];
     matches.set(item, duplicate || earlier === 'unmatched' ? 'unmatched' : earlier.concat(entry));
-    owners.set(entry, item);
+    itemsByEntry.set(entry, item);
   });
 }
 

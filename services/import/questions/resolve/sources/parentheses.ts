@@ -25,6 +25,10 @@ const STEM_END = /^[\s.。?:;,!_]*(?:\[image\]\s*)*$/;
 const SYMBOL = /^[a-zNSXY]$/;
 const ENDS_WITH_WORD = /[A-Za-z\d] ?$/;
 const ASCII_TEXT = /^[ -~]+$/;
+/** `b`, ` a, c ` */
+const VARIABLES = /^[a-z, ]+$/;
+/** The rest of a line of code */
+const CODE_LINE_END = /^[ -~]*[;{}](?:\n|$)/;
 const CONTEXT_LENGTH = 80;
 
 /** True for `file control block (FCB)`. */
@@ -34,6 +38,13 @@ function isAbbreviation(textBefore: string, content: string): boolean {
     .split(/[\s-]+/)
     .slice(-content.length);
   return content.length > 1 && words.map((word) => word.charAt(0).toUpperCase()).join('') === content;
+}
+
+/** True for `if ( b ) run();`, and for `print(a)` anywhere but at the end of a one-line stem. */
+function isCodeArgument(textBefore: string, content: string, textAfter: string): boolean {
+  if (!VARIABLES.test(content)) return false;
+  const isCall = isCasedLetter(textBefore.slice(-1)) && content === content.trim();
+  return CODE_LINE_END.test(textAfter) || (isCall && (textAfter !== '' || textBefore.includes('\n')));
 }
 
 /** True when value is of the kind that answers item. */
@@ -70,6 +81,7 @@ function rateEnclosure(
       (isAtEnd || isPadded || isFullWidth) && findOptionByText(item.options, content) !== -1;
     return isOptionText ? CONFIDENCE.possible : CONFIDENCE.text;
   }
+  if (!isFullWidth && isCodeArgument(textBefore, content, textAfter)) return CONFIDENCE.text;
   // `P(A)`, `f(x)`, `print(A)` and `MAX_A_B`
   if (isCasedLetter(textBefore.slice(-1)) && ASCII_TEXT.test(content)) {
     const isFunctionName = !isCasedLetter(textBefore.slice(-2, -1));
