@@ -18,7 +18,7 @@ type ToastType = keyof typeof TOAST_TYPES;
 
 function showToast(type: ToastType, message: string): void {
   Toast.show({ type, text1: message, visibilityTime: TOAST_TYPES[type].durationMs });
-  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showSuccessToast(message: string): void {
