@@ -151,7 +151,8 @@ export const PASSAGE_OPENERS: WordTable = {
   en: `read the following, read the passage, read the text, study the following, passage, directions,
     case study, answer the following, choose the best, choose the correct, select the best,
     select the correct, mark the letter, state whether`,
-  zh: '阅读下, 阅读以下, 阅读材料, 阅读短文, 请阅读, 根据以下, 根据下列, 根据下面, 材料一, 材料1, 材料:, 案例:, 背景资料',
+  zh: `阅读下, 阅读以下, 阅读材料:, 请阅读, 根据以下材料, 根据以下资料, 根据下列材料, 根据下列资料,
+    材料一:, 材料1:, 材料:, 案例:, 背景资料`,
   vi: 'đọc đoạn, đọc văn bản, đọc thông tin, cho đoạn',
   id: 'bacalah, cermati, cermatilah',
 };
@@ -160,7 +161,7 @@ export const PASSAGE_OPENERS: WordTable = {
 export const FOLLOWING_QUESTIONS: WordTable = {
   en: `following questions, questions below, questions that follow, next question, next two questions,
     next three questions, next four questions, next five questions`,
-  zh: '回答下列, 回答以下, 回答下面, 完成下列问题, 下面小题, 下列各题, 共用题干',
+  zh: '回答问题, 回答下列, 回答以下, 回答下面, 完成下列问题, 下面小题, 下列各题, 共用题干',
   vi: 'các câu hỏi sau, các câu sau',
   id: 'soal berikut, pertanyaan berikut',
 };

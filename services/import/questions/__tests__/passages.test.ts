@@ -55,6 +55,11 @@ describe('text that several questions share', () => {
     expect(questions[0].stem).toBe(`Look.\nRead the passage.\n${PROSE}`);
   });
 
+  it('keeps the wrapped end of an option', async () => {
+    const { questions } = await extractFromMarkup('1. What next?\nA. Run\nB. Sit and\nread the text', SECOND);
+    expect(questions[0].options[1]).toBe('Sit and\nread the text');
+  });
+
   it('does not list a title', async () => {
     expect((await extractFromMarkup('Colours around us', FIRST)).excludedItems).toEqual([]);
   });

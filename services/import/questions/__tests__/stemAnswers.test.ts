@@ -10,6 +10,13 @@ describe('an answer before the stem', () => {
     },
   );
 
+  it('is not the number of a statement', async () => {
+    const questions = [1, 2].map(
+      (number) => `${number}. (1) Cats purr (2) Dogs fly. Which?\n1) first\n2) second`,
+    );
+    expect(await extractOutcomes(...questions)).toEqual(['missingAnswer', 'missingAnswer']);
+  });
+
   it('flags a different answer inside the stem', async () => {
     expect(await extractOutcomes('( B ) 1.天空是（ A ）色', OPTIONS)).toEqual(['B conflictingAnswers']);
   });

@@ -1,6 +1,7 @@
 import { type ClassifiedLine, isLabelOnly } from '../classify/classifiedLine';
+import { isLowerCase } from '../text/characters';
 import { endsSentence, isProse, isTitleLike } from '../text/sentences';
-import { createWordPattern } from '../text/words';
+import { createWordPattern, listWords } from '../text/words';
 import {
   AND_WORDS,
   FOLLOWING_QUESTIONS,
@@ -19,19 +20,23 @@ const MAX_PASSAGE_LINE_COUNT = 60;
 const RANGE = `\\d{1,4} ?${createWordPattern(RANGE_WORDS, AND_WORDS)}{1,2} ?\\d{1,4}`;
 /** `Read the following text`, `[背景资料]` */
 const OPENER = new RegExp(`^[\\s([]*${createWordPattern(PASSAGE_OPENERS)}(?![a-z]| of )`, 'i');
-/** `questions 3 to 5`, `3~5题`, `the questions below` */
-const QUESTION_REFERENCE = new RegExp(
-  `${createWordPattern(QUESTION_RANGE_WORDS)} ?${RANGE}|${RANGE} ?小?[题題]|${createWordPattern(FOLLOWING_QUESTIONS)}`,
-  'i',
-);
+/** `questions 3 to 5`, `3~5题` */
+const QUESTION_RANGE = new RegExp(`${createWordPattern(QUESTION_RANGE_WORDS)} ?${RANGE}|${RANGE} ?小?[题題]`);
+/** Two numbers close together, as a quick first test */
+const NUMBER_PAIR = /\d\D{1,9}\d/;
+const FOLLOWING_QUESTION_WORDS = listWords(FOLLOWING_QUESTIONS);
 /** `According to the passage, …` */
 const PASSAGE_REFERENCE = new RegExp(createWordPattern(PASSAGE_REFERENCES), 'i');
 
 function refersToQuestions(folded: string): boolean {
-  return QUESTION_REFERENCE.test(folded.slice(0, INTRODUCTION_LENGTH));
+  const text = folded.slice(0, INTRODUCTION_LENGTH).toLowerCase();
+  if (NUMBER_PAIR.test(text) && QUESTION_RANGE.test(text)) return true;
+  return FOLLOWING_QUESTION_WORDS.some((word) => text.includes(word));
 }
 
 export function isIntroduction(folded: string): boolean {
+  // In lower case, `read the text aloud` is the wrapped end of a sentence.
+  if (isLowerCase(folded.trimStart().charAt(0))) return false;
   return OPENER.test(folded) || refersToQuestions(folded);
 }
 

@@ -39,6 +39,18 @@ const OPTION_RUN = /^\(?A[.)、].*B[.)、]/i;
 /** The only word after a number or a sentence: the `False` of `1. False ` */
 const LAST_WORD = /[.、。)] ?([^\s.、。)]+) ?$/;
 
+function findPunctuatedLabels(folded: string): FieldLabel[] {
+  const labels: FieldLabel[] = [];
+  // On Hermes, three string searches are faster than one search with LABEL_END.
+  if (!folded.includes(':') && !folded.includes(']') && !folded.includes('=')) return labels;
+  LABEL_END.lastIndex = 0;
+  for (let match = LABEL_END.exec(folded); match; match = LABEL_END.exec(folded)) {
+    const label = readLabelBefore(folded, match.index, LABEL_END.lastIndex);
+    if (label) labels.push(label);
+  }
+  return labels;
+}
+
 function matchUnpunctuatedLabel(folded: string, valueEnd: number): FieldLabel | null {
   // Most lines start with a number or an option label.
   if (isDigit(folded[0]) || (isCasedLetter(folded[0]) && isOneOf(folded.charAt(1), '.、)'))) return null;
@@ -105,13 +117,7 @@ function isField(
 
 /** Returns the answer, explanation and metadata labels of a line: `D. Mars  Answer: D  Diff: 1` has two. */
 export function findFieldLabels(folded: string): FieldLabel[] {
-  const candidates: FieldLabel[] = [];
-  LABEL_END.lastIndex = 0;
-  for (let match = LABEL_END.exec(folded); match; match = LABEL_END.exec(folded)) {
-    const label = readLabelBefore(folded, match.index, LABEL_END.lastIndex);
-    if (label) candidates.push(label);
-  }
-
+  const candidates = findPunctuatedLabels(folded);
   if (candidates.length > 0 && DECORATION.test(folded.slice(0, candidates[0].start))) candidates[0].start = 0;
 
   const labels: FieldLabel[] = [];

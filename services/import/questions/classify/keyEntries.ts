@@ -24,7 +24,7 @@ const ENTRY_SOURCE =
 const ENTRY = new RegExp(ENTRY_SOURCE, 'gi');
 /** The start of a line of entries. One stray character is allowed for a mistyped number, as in `1l.B`. */
 const ENTRY_START = new RegExp(
-  `^\\s*${NUMBER_PREFIX}?\\d{1,5}${RANGE_END}?(?: ?[lO])?${DELIMITER}(?:[A-HTYNX]+(?![a-z])|${TRUTH}(?![a-z]))`,
+  `^\\s*(?:(?=\\d)|${NUMBER_PREFIX})\\d{1,5}(?!\\d)${RANGE_END}?(?: ?[lO])?${DELIMITER}(?:[A-HTYNX]+(?![a-z])|${TRUTH}(?![a-z]))`,
   'i',
 );
 /** `1. (3)` or `2-4`: the key of options with digit labels */

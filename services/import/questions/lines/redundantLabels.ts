@@ -21,6 +21,8 @@ const TYPED_ANSWER = new RegExp(
   `^\\s*\\[?${createWordPattern(ANSWER_LABELS)} ?[:\\]]\\s*[A-H]{1,8}\\s*$`,
   'i',
 );
+/** The end of any of the three, as a quick first test */
+const TYPED_DELIMITER = /^[^.、):\]]{1,20}[.、):\]]/;
 const DIGITS = /\d+/;
 
 function getTypedStart(paragraph: Paragraph | undefined): string {
@@ -51,9 +53,10 @@ function isInTypedList(paragraphs: Paragraph[], firstIndex: number, letterIndex:
 
 function isLabelRedundant(paragraphs: Paragraph[], index: number): boolean {
   const paragraph = paragraphs[index];
+  const typedStart = getTypedStart(paragraph);
+  if (!TYPED_DELIMITER.test(typedStart)) return false;
   const letterIndex = findTypedLetterIndex(paragraph);
   if (letterIndex !== null) return isInTypedList(paragraphs, index - letterIndex, letterIndex);
-  const typedStart = getTypedStart(paragraph);
   const typedNumber = TYPED_NUMBER.exec(typedStart);
   if (!typedNumber && !TYPED_ANSWER.test(typedStart)) return false;
   const automaticNumber = DIGITS.exec(paragraph.text.slice(0, paragraph.labelLength))?.[0];

@@ -1,7 +1,8 @@
 import type { ItemOption } from '../../options/splitOptions';
 import { parseAnswerValue } from '../../text/answerValue';
+import { isOneOf } from '../../text/characters';
 import { foldText } from '../../text/foldText';
-import { createWordPattern } from '../../text/words';
+import { createWordPattern, listWords } from '../../text/words';
 import { ANSWER_LABELS, CORRECT_OPTION_TAGS } from '../../vocabulary';
 import { formatMarkedOptions } from '../statedAnswer';
 
@@ -25,8 +26,17 @@ const FINAL_TICK = new RegExp(
 const FINAL_ANSWER_WORD = new RegExp(`(?:[([]${ANSWER_WORD}[)\\]]| ${DASH_OR_ARROW}${ANSWER_WORD})$`, 'i');
 /** `Venus*`, `*Venus` */
 const TEXT_ASTERISK = /^\*(?=[^*]+$)|(?<=[^*])\*{1,3}$/;
-/** A character of any mark, as a quick first test */
-const MARK_CHARACTER = /[✓✔✅√)）\]】*=←→–—-]/;
+const FINAL_MARK_CHARACTERS = '✓✔✅√)）]】*';
+const SUFFIX_LENGTH = 3;
+const ANSWER_WORD_SUFFIXES = new Set(
+  listWords(ANSWER_LABELS, CORRECT_OPTION_TAGS).map((word) => word.slice(-SUFFIX_LENGTH)),
+);
+
+/** A quick first test, which looks only at the ends of the text. */
+function mayHaveMark({ text, hasAsterisk }: ItemOption): boolean {
+  if (hasAsterisk || text[0] === '*' || isOneOf(text.slice(-1), FINAL_MARK_CHARACTERS)) return true;
+  return ANSWER_WORD_SUFFIXES.has(text.slice(-SUFFIX_LENGTH).toLowerCase());
+}
 
 function findTextMarks(options: ItemOption[], mark: RegExp, isCertain: boolean): AsteriskAnswer | null {
   const answerText = formatMarkedOptions(options, ({ text }) => text.length > 1 && mark.test(text));
@@ -52,7 +62,7 @@ function findColumnMarks(options: ItemOption[]): AsteriskAnswer | null {
 /** Finds the options that are marked with an asterisk, as in `*b. Venus`, or with a tick. */
 export function findAsteriskAnswer(options: ItemOption[]): AsteriskAnswer | null {
   if (options.every(({ text }) => text.includes('\t'))) return findColumnMarks(options);
-  if (!options.some(({ text, hasAsterisk }) => hasAsterisk || MARK_CHARACTER.test(text))) return null;
+  if (!options.some(mayHaveMark)) return null;
   const answerText = formatMarkedOptions(options, (option) => option.hasAsterisk);
   if (answerText) return { answerText, options, isCertain: true };
   return (

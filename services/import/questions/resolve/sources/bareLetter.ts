@@ -56,9 +56,9 @@ function hasValueLines(folded: string): boolean {
   return folded.split('\n').filter((line) => parseAnswerValue(line.split(COLUMN_GAP).pop() ?? '')).length > 1;
 }
 
-function matchPatterns(stem: string, patterns: BarePattern[]): StemAnswer | null {
+function matchPatterns(stem: string, foldedStem: string, patterns: BarePattern[]): StemAnswer | null {
   const offset = Math.max(0, stem.length - MAX_SEARCH_LENGTH);
-  const folded = foldText(stem.slice(offset));
+  const folded = foldedStem.slice(offset);
   for (const { pattern, isCertain } of patterns) {
     const match = pattern.exec(folded);
     if (!match || !parseAnswerValue(match[2]) || hasValueLines(folded)) continue;
@@ -69,14 +69,14 @@ function matchPatterns(stem: string, patterns: BarePattern[]): StemAnswer | null
   return null;
 }
 
-function findChoiceAnswer(item: Item): StemAnswer | null {
-  if (!LONE_CAPITAL.test(foldText(item.stem))) return null;
-  const finalAnswer = matchPatterns(item.stem, CHOICE_PATTERNS);
+function findChoiceAnswer(item: Item, folded: string): StemAnswer | null {
+  if (!LONE_CAPITAL.test(folded)) return null;
+  const finalAnswer = matchPatterns(item.stem, folded, CHOICE_PATTERNS);
   if (finalAnswer?.isCertain) return finalAnswer;
   const underlinedAnswer = findUnderlinedAnswer(item);
   if (underlinedAnswer) return underlinedAnswer;
   // The answer of a stem with an empty slot is next to the slot, and a padded letter elsewhere is a term.
-  const paddedAnswer = hasEmptySlot(foldText(item.stem)) ? null : findPaddedAnswer(item.stem);
+  const paddedAnswer = hasEmptySlot(folded) ? null : findPaddedAnswer(item.stem, folded);
   // Either letter of `柠檬是 B 色并含维生素C` could be the answer.
   return finalAnswer && paddedAnswer ? null : (finalAnswer ?? paddedAnswer);
 }
@@ -89,5 +89,8 @@ export function findBareAnswer(item: Item): StemAnswer | null {
   if (trailingValue && trailingValue.kind !== 'digits') {
     return { answerTexts: [trailingText], stem, isCertain: true, isInBlank: false };
   }
-  return options.length > 0 ? findChoiceAnswer(item) : matchPatterns(stem, STATEMENT_PATTERNS);
+  const folded = foldText(stem);
+  return options.length > 0
+    ? findChoiceAnswer(item, folded)
+    : matchPatterns(stem, folded, STATEMENT_PATTERNS);
 }

@@ -61,8 +61,7 @@ export function findUnderlinedAnswer({ stem, stemLines }: Item): StemAnswer | nu
 }
 
 /** Finds `天空是 B 色`. In `用 C 语言写  B  程序`, the wider padding marks the answer. */
-export function findPaddedAnswer(stem: string): StemAnswer | null {
-  const folded = foldText(stem);
+export function findPaddedAnswer(stem: string, folded: string): StemAnswer | null {
   const blanks: Blank[] = [];
   PADDED_LETTERS.lastIndex = 0;
   for (let match = PADDED_LETTERS.exec(folded); match; match = PADDED_LETTERS.exec(folded)) {

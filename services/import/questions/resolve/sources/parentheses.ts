@@ -81,6 +81,8 @@ function rateEnclosure(
       (isAtEnd || isPadded || isFullWidth) && findOptionByText(item.options, content) !== -1;
     return isOptionText ? CONFIDENCE.possible : CONFIDENCE.text;
   }
+  // `(1) Cats purr (2) Dogs fly` numbers statements.
+  if (value.kind === 'digits' && folded.includes(`(${Number(content) + 1})`, end)) return CONFIDENCE.text;
   if (!isFullWidth && isCodeArgument(textBefore, content, textAfter)) return CONFIDENCE.text;
   // `P(A)`, `f(x)`, `print(A)` and `MAX_A_B`
   if (isCasedLetter(textBefore.slice(-1)) && ASCII_TEXT.test(content)) {
