@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { ControlText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { Icon } from '@/components/ui/Icon';
@@ -36,12 +36,12 @@ export function MistakeGroupHeader({
         >
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} color="textMuted" />
           <View style={layout.fill}>
-            <AppText variant="cardTitle" numberOfLines={2}>
+            <ControlText variant="cardTitle" numberOfLines={2}>
               {bank.name}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
+            </ControlText>
+            <ControlText variant="caption" color="textMuted">
               {mistakeText}
-            </AppText>
+            </ControlText>
           </View>
         </Touchable>
         <Button label="Retrain" accessibilityLabel={`Retrain ${bank.name}`} isCompact onPress={onRetrain} />

@@ -47,8 +47,8 @@ export function DailyChart({
 
   return (
     <Card>
-      <View style={layout.compactRow}>
-        <AppText role="heading" variant="cardTitle" style={layout.fill}>
+      <View style={layout.wrappingRow}>
+        <AppText role="heading" variant="cardTitle" style={layout.grow}>
           {title}
         </AppText>
         <Badge label={selectionText} tone="success" />

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { ControlText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -36,13 +36,13 @@ export function ActionRow({
       <Card style={[layout.row, styles.card]}>
         <IconCircle icon={icon} tone={isDisabled ? 'neutral' : tone} />
         <View style={layout.fill}>
-          <AppText variant="cardTitle" color={isDisabled ? 'textMuted' : 'text'}>
+          <ControlText variant="cardTitle" color={isDisabled ? 'textMuted' : 'text'}>
             {label}
-          </AppText>
+          </ControlText>
           {description !== undefined && (
-            <AppText variant="caption" color="textMuted">
+            <ControlText variant="caption" color="textMuted">
               {description}
-            </AppText>
+            </ControlText>
           )}
         </View>
         {isBusy && <ActivityIndicator color={colors.brand} />}

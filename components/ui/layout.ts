@@ -3,7 +3,7 @@ import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { SPACING } from '@/constants/theme';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centeredText: { textAlign: 'center' },
