@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { QuizleafApp } from '@/app/QuizleafApp';
 
-import { BANK_NAME, buildDocumentLines, seedBank, seedSession } from '../builders';
+import { BANK_NAME, buildDocumentLines, buildTikuText, seedBank, seedSession } from '../builders';
 import { buildDocx } from '../documents/buildDocx';
 import { createFakeDevice, createFakeFile } from '../fakeDevice';
 
@@ -88,6 +88,10 @@ export async function pickFile(device, file, kindLabel = 'Word document') {
 
 export async function createDocxFile(questions) {
   return createFakeFile(`${BANK_NAME}.docx`, await buildDocx(buildDocumentLines(questions)));
+}
+
+export function createTikuFile(overrides) {
+  return createFakeFile('shared.tiku', buildTikuText(overrides));
 }
 
 export async function openPreview(device, file) {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createDocxFile,
+  createTikuFile,
   launchApp,
   launchEmptyApp,
   launchPractice,
@@ -13,13 +14,9 @@ import {
   sendIncomingFile,
   typeText,
 } from '../app/appDriver';
-import { buildDocumentLines, buildQuestions, buildTikuText } from '../builders';
-import { createFakeDevice, createFakeFile } from '../fakeDevice';
+import { buildDocumentLines, buildQuestions } from '../builders';
+import { createFakeDevice } from '../fakeDevice';
 import { limitDiskSpace, restoreDiskSpace } from '../memoryConnection';
-
-function createTikuFile(overrides) {
-  return createFakeFile('shared.tiku', buildTikuText(overrides));
-}
 
 it('confirms a .tiku that launched the app', async () => {
   const device = await createFakeDevice();

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import {
   flushUpdates,
+  createTikuFile,
   launchEmptyApp,
   launchPractice,
   launchPreview,
@@ -15,12 +16,7 @@ import {
   typeText,
 } from '../app/appDriver';
 import { canPresentModal } from '../app/FakeModal';
-import { buildDocumentLines, buildQuestions, buildTikuText } from '../builders';
-import { createFakeFile } from '../fakeDevice';
-
-function createTikuFile(name) {
-  return createFakeFile('shared.tiku', buildTikuText({ bank: { name } }));
-}
+import { buildDocumentLines, buildQuestions } from '../builders';
 
 /** Presses buttonName, and holds the transaction that it starts until interruptWrite has finished. */
 async function runDuringWrite({ connection }, buttonName, interruptWrite) {
@@ -36,7 +32,7 @@ async function runDuringWrite({ connection }, buttonName, interruptWrite) {
 
 it('stays in the library when a .tiku confirmation is closed during its write', async () => {
   const device = await launchEmptyApp();
-  await sendIncomingFile(device, createTikuFile('Moons'));
+  await sendIncomingFile(device, createTikuFile({ bank: { name: 'Moons' } }));
   await runDuringWrite(device, 'Import', () => pressButton('Close'));
   expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
 });
@@ -53,7 +49,9 @@ it('keeps a file that arrives while the editor saves', async () => {
   await openBank();
   await pressButton('Browse questions');
   await pressButton(/Stem 1/);
-  await runDuringWrite(device, 'Save', () => sendIncomingFile(device, createTikuFile('Moons')));
+  await runDuringWrite(device, 'Save', () =>
+    sendIncomingFile(device, createTikuFile({ bank: { name: 'Moons' } })),
+  );
   expect(screen.getByText('Shared bank')).toBeOnTheScreen();
 });
 
@@ -76,8 +74,8 @@ it('keeps a file that arrives while the picker is open', async () => {
   const device = await launchEmptyApp();
   let resolvePicker;
   await pickFile(device, new Promise((resolve) => (resolvePicker = resolve)));
-  await sendIncomingFile(device, createTikuFile('Incoming'));
-  resolvePicker(createTikuFile('Picked'));
+  await sendIncomingFile(device, createTikuFile({ bank: { name: 'Incoming' } }));
+  resolvePicker(createTikuFile({ bank: { name: 'Picked' } }));
   await flushUpdates();
   await pressButton('Close');
   expect(screen.getByText('Incoming')).toBeOnTheScreen();
