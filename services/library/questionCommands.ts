@@ -1,4 +1,4 @@
-import { createOrderEntry } from '@/services/practice/createOrderEntry';
+import { createOptionOrder } from '@/services/practice/createOptionOrder';
 import { createSeededRandom } from '@/services/practice/createSeededRandom';
 import { closeSession } from '@/services/practice/endSession';
 import type { ServiceContext } from '@/services/serviceContext';
@@ -8,6 +8,7 @@ import { hasSessionQuestions, updateOptionOrder } from '@/services/storage/sessi
 import { findOpenSession } from '@/services/storage/sessionRepository';
 import type { Question, QuestionContent } from '@/types/question';
 import { hasSameOptionsAndAnswer, hasSameTextAndType } from '@/utils/compareQuestions';
+import { createRange } from '@/utils/createRange';
 
 /**
  * Saves valid content over a question and clears needsReview. Changed text can change which options
@@ -27,8 +28,11 @@ export function editQuestion(
 
     const session = await findOpenSession(transaction, edited.bankId);
     if (session && !hasSameTextAndType(original, edited)) {
-      const entry = createOrderEntry(edited, session.mode, createSeededRandom(createSeed()));
-      await updateOptionOrder(transaction, session.id, entry);
+      const optionOrder =
+        session.mode === 'shuffled'
+          ? createOptionOrder(edited, createSeededRandom(createSeed()))
+          : createRange(edited.options.length);
+      await updateOptionOrder(transaction, session.id, { questionId, optionOrder });
     }
   });
 }

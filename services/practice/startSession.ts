@@ -1,10 +1,10 @@
 import type { ServiceContext } from '@/services/serviceContext';
-import { listQuestions } from '@/services/storage/questionRepository';
+import { listOptionCounts } from '@/services/storage/questionRepository';
 import { insertSessionOrder } from '@/services/storage/sessionOrderRepository';
 import { findOpenSession, insertSession } from '@/services/storage/sessionRepository';
 import type { PracticeMode, SessionScope } from '@/types/session';
 
-import { createOrderEntry } from './createOrderEntry';
+import { shuffleOptionIndexes } from './createOptionOrder';
 import { createSeededRandom } from './createSeededRandom';
 import { closeSession } from './endSession';
 import { shuffleItems } from './shuffleItems';
@@ -17,13 +17,17 @@ export function startSession(
   scope: SessionScope = 'all',
 ): Promise<string> {
   return database.runTransaction(async (transaction) => {
-    const questions = await listQuestions(transaction, bankId, mode === 'mistakes' ? 'mistakes' : scope);
+    const questions = await listOptionCounts(transaction, bankId, mode === 'mistakes' ? 'mistakes' : scope);
     if (questions.length === 0) {
       throw new Error(`bankId=${bankId} has no questions for mode=${mode} and scope=${scope}`);
     }
     const getRandomValue = createSeededRandom(createSeed());
-    const orderedQuestions = mode === 'shuffled' ? shuffleItems(questions, getRandomValue) : questions;
-    const entries = orderedQuestions.map((question) => createOrderEntry(question, mode, getRandomValue));
+    const isShuffled = mode === 'shuffled';
+    const orderedQuestions = isShuffled ? shuffleItems(questions, getRandomValue) : questions;
+    const entries = orderedQuestions.map(({ questionId, optionCount, movableCount }) => ({
+      questionId,
+      optionOrder: shuffleOptionIndexes(optionCount, isShuffled ? movableCount : 0, getRandomValue),
+    }));
 
     const openSession = await findOpenSession(transaction, bankId);
     if (openSession) await closeSession(transaction, openSession.id, getCurrentTime());

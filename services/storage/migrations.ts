@@ -23,6 +23,7 @@ CREATE TABLE questions (
   needs_review INTEGER NOT NULL,
   revision INTEGER NOT NULL DEFAULT 1,
   last_attempt_correct INTEGER,
+  movable_option_count INTEGER NOT NULL,
   stem TEXT NOT NULL,
   search_text TEXT NOT NULL,
   options TEXT NOT NULL,

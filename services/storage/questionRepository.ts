@@ -1,3 +1,4 @@
+import { countMovableOptions } from '@/services/practice/countMovableOptions';
 import type { Question, QuestionContent, QuestionListItem } from '@/types/question';
 
 import { readRequiredRow, type RowReader, type Transaction } from './database';
@@ -5,6 +6,13 @@ import { QUESTION_JSON } from './questionJson';
 
 interface QuestionRow {
   question: string;
+}
+
+interface OptionCounts {
+  questionId: string;
+  optionCount: number;
+  /** The result of countMovableOptions when the question was last written. */
+  movableCount: number;
 }
 
 const FILTER_CONDITIONS = {
@@ -24,18 +32,25 @@ function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** Returns the bank's questions that match filter, in bank order. */
-export async function listQuestions(
+/** Returns the bank's questions in bank order. */
+export async function listQuestions(reader: RowReader, bankId: string): Promise<Question[]> {
+  const sql = `SELECT ${QUESTION_JSON} AS question FROM questions WHERE bank_id = ? ORDER BY sort_order`;
+  const rows = await reader.readRows<QuestionRow>(sql, [bankId]);
+  return rows.map((row) => JSON.parse(row.question));
+}
+
+/** Returns what a new session needs of the questions that match filter, in bank order. It reads no text. */
+export function listOptionCounts(
   reader: RowReader,
   bankId: string,
-  filter: keyof typeof FILTER_CONDITIONS = 'all',
-): Promise<Question[]> {
-  const rows = await reader.readRows<QuestionRow>(
-    `SELECT ${QUESTION_JSON} AS question FROM questions
-     WHERE bank_id = ? AND ${FILTER_CONDITIONS[filter]} ORDER BY sort_order`,
+  filter: keyof typeof FILTER_CONDITIONS,
+): Promise<OptionCounts[]> {
+  return reader.readRows<OptionCounts>(
+    `SELECT CAST(id AS TEXT) AS questionId, json_array_length(options) AS optionCount,
+       movable_option_count AS movableCount
+     FROM questions WHERE bank_id = ? AND ${FILTER_CONDITIONS[filter]} ORDER BY sort_order`,
     [bankId],
   );
-  return rows.map((row) => JSON.parse(row.question));
 }
 
 /** Returns the first rowLimit questions whose stem contains query, ignoring case and character width. */
@@ -71,12 +86,16 @@ export function insertQuestions(
   bankId: string,
   questions: (QuestionContent & Pick<Question, 'needsReview'>)[],
 ): Promise<void> {
-  const rows = questions.map((question) => ({ ...question, searchText: normalizeSearchText(question.stem) }));
+  const rows = questions.map((question) => ({
+    ...question,
+    searchText: normalizeSearchText(question.stem),
+    movableCount: countMovableOptions(question),
+  }));
   return transaction.runStatement(
-    `INSERT INTO questions
-       (bank_id, sort_order, type, needs_review, stem, search_text, options, correct, explanation)
+    `INSERT INTO questions (bank_id, sort_order, type, needs_review, stem, search_text,
+       options, correct, explanation, movable_option_count)
      SELECT ?, key, value ->> 'type', value ->> 'needsReview', value ->> 'stem', value ->> 'searchText',
-       value -> 'options', value -> 'correct', value ->> 'explanation'
+       value -> 'options', value -> 'correct', value ->> 'explanation', value ->> 'movableCount'
      FROM json_each(?)`,
     [bankId, JSON.stringify(rows)],
   );
@@ -85,7 +104,7 @@ export function insertQuestions(
 export function updateQuestion(transaction: Transaction, question: Question): Promise<void> {
   return transaction.runStatement(
     `UPDATE questions SET type = ?, needs_review = ?, revision = ?, stem = ?, search_text = ?,
-       options = ?, correct = ?, explanation = ?
+       options = ?, correct = ?, explanation = ?, movable_option_count = ?
      WHERE id = ?`,
     [
       question.type,
@@ -96,6 +115,7 @@ export function updateQuestion(transaction: Transaction, question: Question): Pr
       JSON.stringify(question.options),
       JSON.stringify(question.correct),
       question.explanation,
+      countMovableOptions(question),
       question.id,
     ],
   );

@@ -3,7 +3,7 @@ import type { QuestionOutcome, SessionPosition, SessionQuestion } from '@/types/
 import { readRequiredRow, type RowReader, type Transaction } from './database';
 import { QUESTION_JSON } from './questionJson';
 
-export interface SessionOrderEntry {
+interface SessionOrderEntry {
   questionId: string;
   optionOrder: number[];
 }

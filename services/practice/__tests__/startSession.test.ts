@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
+import { editQuestion } from '@/services/library/questionCommands';
 import { findOpenSession } from '@/services/storage/sessionRepository';
 import {
   answerByText,
+  buildQuestion,
   buildQuestions,
   CORRECT_OPTION,
   countRows,
@@ -64,6 +66,24 @@ it('stores a permutation of every option list for any seed', () =>
   assertForAnySeed((entries) => {
     for (const { optionOrder } of entries) expect([...optionOrder].sort()).toEqual([0, 1, 2, 3]);
   }));
+
+it('keeps a pinned option last for any seed', async () => {
+  bankId = await seedBank(context, [
+    buildQuestion({ options: ['Mars', 'Venus', 'Earth', 'All of the above'] }),
+  ]);
+  await assertForAnySeed(([{ optionOrder }]) => {
+    expect(optionOrder[3]).toBe(3);
+  });
+});
+
+it('locks a question whose edited options cite letters', async () => {
+  bankId = await seedBank(context, [buildQuestion()]);
+  const [{ question }] = await startWithSeed(1);
+  await editQuestion(context, question.id, buildQuestion({ options: ['Mars', 'Venus', 'Both A and B'] }));
+  await assertForAnySeed(([{ optionOrder }]) => {
+    expect(optionOrder).toEqual([0, 1, 2]);
+  });
+});
 
 it('gives the same order for the same seed', async () => {
   expect(await startWithSeed(42)).toEqual(await startWithSeed(42));
