@@ -31,11 +31,19 @@ describe('option labels', () => {
 
   it.each([
     ['in column order', 'A.红  C.绿\nB.蓝  D.黄'],
+    ['in columns with a tab after each label', 'A\t红 C\t绿\nB\t蓝 D\t黄'],
     ['out of order', 'A.红\nC.绿\nB.蓝\nD.黄'],
     ['with mistyped labels', 'A.红  B蓝  c.绿  D_黄'],
     ['in table columns', '|a.|红|c.|绿|\n|b.|蓝|d.|黄|'],
   ])('orders options %s', async (_name, markup) => {
     expect(await extractOptions(markup)).toEqual(['红', '蓝', '绿', '黄']);
+  });
+
+  it('reads digit options below an answer on the line of the stem', async () => {
+    expect(await extractOnlyDraft('Q1. Which is hot? Answer: 2', '1) Mars', '2) Venus')).toMatchObject({
+      options: ['Mars', 'Venus'],
+      correct: [1],
+    });
   });
 
   it('reads options on the line of the stem', async () => {

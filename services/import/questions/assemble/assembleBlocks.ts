@@ -4,6 +4,8 @@ import type { ClassifiedLine } from '../classify/classifiedLine';
 import type { Heading } from '../classify/headings';
 import type { QuestionNumber } from '../classify/questionNumbers';
 import { assertQuestionLimit } from '../questionLimit';
+import { parseAnswerValue } from '../text/answerValue';
+import { foldText } from '../text/foldText';
 import {
   addPending,
   type AnswerKey,
@@ -86,6 +88,17 @@ function startKey(state: Assembly, heading: Heading | null): void {
   state.keyReader.isAfterNewHeading = false;
 }
 
+/** True for the label of `Which is hot? Answer: 2` above the options `1) Mars` and `2) Venus`. */
+function precedesDigitOptions(lines: ClassifiedLine[], index: number, block: Block): boolean {
+  return (
+    lines[index].kind === 'answer' &&
+    block.part === 'stem' &&
+    lines[index + 1]?.numbers[0]?.value === 1 &&
+    lines[index + 2]?.numbers[0]?.value === 2 &&
+    parseAnswerValue(foldText(lines[index].fieldValue))?.kind === 'digits'
+  );
+}
+
 function addField(state: Assembly, block: Block, index: number): void {
   const line = state.lines[index];
   // `Reason: …` between an assertion and its options belongs to the stem.
@@ -95,6 +108,7 @@ function addField(state: Assembly, block: Block, index: number): void {
     getNextStructure(state.lines, index)?.kind === 'option' &&
     (line.kind === 'explanation' || (!isStemEmpty(block) && state.lines[index + 1].kind === 'text'));
   if (isInsideStem) appendBodyLine(block, line);
+  else if (precedesDigitOptions(state.lines, index, block)) block.answerTexts.push(line.fieldValue);
   else appendField(block, line);
 }
 

@@ -59,11 +59,13 @@ function findBestCandidate(
   let best: Candidate | null = null;
   let bestRank = MIN_RANK - 1;
   for (let order = first.order + 1; order < candidates.length; order += 1) {
-    const { label } = candidates[order];
+    const { label, line } = candidates[order];
     if (label.letterIndex !== letterIndex) continue;
     const isInSequence = order > previous.order && letterIndex === previous.label.letterIndex + 1;
     if (!isInSequence && !isClearLabel(label, first.label)) continue;
-    const rank = rankLabel(label, first.label);
+    // Inside a line, as in `A<tab>red C<tab>green`, a tab is not recorded as the label's delimiter.
+    const sharesTab = first.label.delimiter === '\t' && line.folded[label.end] === '\t';
+    const rank = rankLabel(label, first.label) + (sharesTab ? DELIMITER_BONUS : 0);
     if (rank > bestRank) {
       best = candidates[order];
       bestRank = rank;
