@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, type StackActionType } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute, type StackActionType } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import type { RootStackParamList } from '@/types/navigation';
@@ -21,9 +21,12 @@ interface RouteActions {
  */
 export function useRouteActions(): RouteActions {
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   return useMemo(() => {
     function dispatchToOwnRoute(action: StackActionType): void {
-      navigation.dispatch((state) => ({ ...action, target: state.key }));
+      const state = navigation.getState();
+      if (!state?.routes.some((route) => route.key === routeKey)) return;
+      navigation.dispatch({ ...action, target: state.key });
     }
 
     return {
@@ -31,5 +34,5 @@ export function useRouteActions(): RouteActions {
       replaceRoute: (routeName, params) => dispatchToOwnRoute(StackActions.replace(routeName, params)),
       closeRoute: () => dispatchToOwnRoute(StackActions.pop()),
     };
-  }, [navigation]);
+  }, [navigation, routeKey]);
 }
