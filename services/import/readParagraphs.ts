@@ -1,5 +1,4 @@
-import { MAX_FILE_BYTES } from '@/constants/limits';
-
+import { assertFileSize } from './assertFileSize';
 import type { Checkpoint } from './checkpoint';
 import { detectFileFormat, type FileFormat } from './detectFileFormat';
 import { readDoc } from './doc/readDoc';
@@ -26,9 +25,7 @@ export async function readParagraphs(
   checkpoint: Checkpoint,
   onParagraphCount: (paragraphCount: number) => void = () => {},
 ): Promise<Paragraph[]> {
-  if (bytes.length > MAX_FILE_BYTES) {
-    throw new ImportError('fileTooLarge', `bytes.length=${bytes.length} exceeds ${MAX_FILE_BYTES}`);
-  }
+  assertFileSize(bytes.length);
   if (bytes.length === 0) throw new ImportError('damaged', 'bytes is empty');
 
   const format = detectFileFormat(bytes);

@@ -1,7 +1,7 @@
 import { SUPPORTED_EXTENSION } from '@/constants/files';
 import { MAX_FILE_BYTES } from '@/constants/limits';
+import { assertFileSize } from '@/services/import/assertFileSize';
 import { detectFileFormat } from '@/services/import/detectFileFormat';
-import { ImportError } from '@/services/import/importError';
 import type { ServiceContext } from '@/services/serviceContext';
 import { decodeTiku } from '@/services/tiku/decodeTiku';
 import type { BankContent } from '@/types/bank';
@@ -32,18 +32,12 @@ export function isTikuExpected({ file, pickedKind }: ImportRequest): boolean {
   return (extension ?? pickedKind) === 'tiku';
 }
 
-function assertSizeWithinLimit(byteCount: number): void {
-  if (byteCount > MAX_FILE_BYTES) {
-    throw new ImportError('fileTooLarge', `byteCount=${byteCount} exceeds MAX_FILE_BYTES=${MAX_FILE_BYTES}`);
-  }
-}
-
 async function readAndDeleteCopy(file: SourceFile): Promise<Uint8Array> {
   try {
-    assertSizeWithinLimit(file.size ?? 0);
+    assertFileSize(file.size ?? 0);
     // The extra byte reveals an oversized file whose provider gives no size.
     const bytes = await file.readBytes(MAX_FILE_BYTES + 1);
-    assertSizeWithinLimit(bytes.length);
+    assertFileSize(bytes.length);
     return bytes;
   } finally {
     file.deleteCopy();

@@ -1,6 +1,6 @@
 /** Builders of WordprocessingML fragments. A properties parameter is the XML inside `w:rPr` or `w:pPr`. */
 
-export function escapeXml(text: string): string {
+function escapeXml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
 }
 

@@ -1,6 +1,7 @@
-import { IMAGE_PLACEHOLDER, TRUE_FALSE_OPTIONS } from '@/constants/question';
+import { TRUE_FALSE_OPTIONS } from '@/constants/question';
 import type { QuestionDraft, ReviewReason } from '@/types/import';
 import { areArraysEqual } from '@/utils/areArraysEqual';
+import { hasMissingImage } from '@/utils/questionContent';
 import { validateQuestion } from '@/utils/validateQuestion';
 
 import type { Item } from '../assemble/buildItem';
@@ -72,8 +73,7 @@ export function createDraft(answered: AnsweredItem): QuestionDraft {
     reasons.push({ code: 'irregularOptions' });
   if (validateQuestion(draft).some(({ field }) => field !== 'correct'))
     reasons.push({ code: 'invalidContent' });
-  if (draft.options.concat(draft.stem).some((text) => text.includes(IMAGE_PLACEHOLDER)))
-    reasons.push({ code: 'missingImage' });
+  if (hasMissingImage(draft)) reasons.push({ code: 'missingImage' });
   draft.needsReview = reasons.length > 0;
   return draft;
 }

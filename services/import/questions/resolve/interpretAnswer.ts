@@ -1,3 +1,6 @@
+import { OPTION_LETTERS } from '@/constants/question';
+import { sortAscending } from '@/utils/sortAscending';
+
 import type { Item } from '../assemble/buildItem';
 import {
   ANSWER_PREFIX,
@@ -77,7 +80,7 @@ function findRepeatedOptions(folded: string, item: Item): number[] | null {
       return null;
     indexes.push(index);
   }
-  return pieces[0] === '' && indexes.length > 0 ? indexes.sort() : null;
+  return pieces[0] === '' && indexes.length > 0 ? sortAscending(indexes) : null;
 }
 
 function namesFurtherOption(folded: string, item: Item): boolean {
@@ -89,7 +92,8 @@ function namesFurtherOption(folded: string, item: Item): boolean {
 /** True when the leading label is the subject of a sentence: `A is wrong, so B`, `A cell wall`, `2 moons` */
 function startsSentence(leadingText: string, rest: string): boolean {
   if (ARTICLE_OR_DIGIT.test(leadingText) && STARTS_WITH_LOWER_CASE_WORD.test(rest)) return true;
-  const isUnpunctuated = isOneOf(leadingText.slice(-1), 'ABCDEFGH') && STARTS_WITHOUT_PUNCTUATION.test(rest);
+  const isUnpunctuated =
+    isOneOf(leadingText.slice(-1), OPTION_LETTERS) && STARTS_WITHOUT_PUNCTUATION.test(rest);
   return isUnpunctuated && LONE_LETTER.test(rest);
 }
 

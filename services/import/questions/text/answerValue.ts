@@ -1,3 +1,5 @@
+import { sortAscending } from '@/utils/sortAscending';
+
 import { AND_WORDS, ANSWER_PREFIXES, FALSE_WORDS, TRUE_WORDS } from '../vocabulary';
 import { isDigit } from './characters';
 import { foldText } from './foldText';
@@ -43,7 +45,7 @@ export function isAscending(letters: string): boolean {
 
 function createValue(kind: AnswerValue['kind'], indexes: number[]): AnswerValue | null {
   const hasDuplicate = indexes.some((index, position) => indexes.indexOf(index) !== position);
-  return hasDuplicate ? null : { kind, indexes: indexes.sort((first, second) => first - second) };
+  return hasDuplicate ? null : { kind, indexes: sortAscending(indexes) };
 }
 
 /** Parses folded text that holds only an answer: `B`, `a, c`, `(2)`, `√`. A lone `F` is 'truth'. */
