@@ -55,12 +55,11 @@ export function PracticeSession({ step, practice }: PracticeSessionProps): React
     const selection = await showOverlay<GridSelection>('bottom', (close) => (
       <QuestionGrid outcomes={outcomes} currentIndex={questionNumber - 1} onSelect={close} />
     ));
-    if (selection === 'finish') await promptFinish();
+    if (selection === 'finish') await promptFinish(outcomes);
     else if (selection !== null) await showOutcome(outcomes, selection);
   }
 
-  async function promptFinish(): Promise<void> {
-    const outcomes = await practice.listOutcomes();
+  async function promptFinish(outcomes: QuestionOutcome[]): Promise<void> {
     const unansweredCount = countOutcomes(outcomes).unanswered;
     const title = `${formatCount(unansweredCount, 'question')} unanswered`;
     const choice =
@@ -93,7 +92,7 @@ export function PracticeSession({ step, practice }: PracticeSessionProps): React
           hasSelection={practice.selectedIndexes.length > 0}
           onSubmit={() => runAction(() => practice.submitAnswer(practice.selectedIndexes))}
           onMove={(direction) => runAction(() => practice.showAdjacentQuestion(direction))}
-          onFinish={() => runAction(promptFinish)}
+          onFinish={() => runAction(() => practice.listOutcomes().then(promptFinish))}
         />
       }
     >
